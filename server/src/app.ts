@@ -1,0 +1,81 @@
+import swagger from '@fastify/swagger';
+import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { activityRoutes } from './modules/activity/routes';
+import { authRoutes } from './modules/auth/routes';
+import { credentialRoutes } from './modules/credential/routes';
+import { declarationRoutes } from './modules/declarations/routes';
+import { gateRoutes } from './modules/gate/routes';
+import { siteRoutes } from './modules/site/routes';
+import { Api } from './platform/api';
+import type { Services } from './platform/call';
+import { Refusal, sendError } from './platform/errors';
+import { serveWebApp } from './platform/web-app';
+
+const JSON_LIMIT = 64 * 1024;
+
+const modules = [authRoutes, credentialRoutes, declarationRoutes, gateRoutes, activityRoutes];
+
+export interface AppOptions {
+  logger?: FastifyServerOptions['logger'];
+  /** The folder of the app's web build. */
+  webRoot?: string;
+  /** Tells the sign-in screen to look for the demo's routes. */
+  demo?: boolean;
+  /** Routes that only one command has. */
+  extraRoutes?: (api: Api) => void;
+}
+
+/** Many clients name JSON on every call, also on one with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, {}) : parse(request, text, done),
+  );
+}
+
+export function buildApp(services: Services, options: AppOptions = {}): FastifyInstance {
+  const app = fastify({
+    logger: options.logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_LIMIT,
+    frameworkErrors: sendError,
+  });
+  acceptEmptyJson(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found');
+  });
+  // The route's pattern, not the URL: a query string can hold a name.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+
+  void app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Employee Workplace Services', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  void app.register(async (scope) => {
+    scope.addHook('onSend', (_request, reply, _payload, done) => {
+      // The app sets its clock by this.
+      void reply.header('x-server-time', services.clock.now());
+      if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
+      done();
+    });
+    const api = new Api(scope, services);
+    scope.get('/openapi.json', { config: { access: 'public' } }, () => app.swagger());
+    siteRoutes(api, options.demo ?? false);
+    for (const addRoutes of modules) addRoutes(api);
+    options.extraRoutes?.(api);
+  });
+
+  const { webRoot } = options;
+  if (webRoot) void app.register((scope) => serveWebApp(scope, webRoot));
+  return app;
+}

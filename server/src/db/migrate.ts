@@ -1,0 +1,15 @@
+import { Migrator, type Kysely, type Migration } from 'kysely';
+import * as accounts from './migrations/001-accounts';
+import * as gate from './migrations/002-gate';
+
+/** A released migration is never edited; a change to the schema is a new entry. */
+const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-gate': gate,
+};
+
+export async function migrate(db: Kysely<unknown>): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

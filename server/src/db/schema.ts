@@ -1,0 +1,68 @@
+import type { Outcome } from '@workplace/domain/declaration';
+import type { DenialCause, Direction, ScanResult } from '@workplace/domain/gate';
+import type { User } from '@workplace/domain/person';
+
+// Only types that SQLite and PostgreSQL read alike: instants are epoch milliseconds and booleans are 0 or 1.
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export interface Tables {
+  site: { id: number; version: number; settings: string; secret: string };
+  users: {
+    id: string;
+    email: string;
+    fullName: string;
+    employeeNo: string;
+    /** The number in upper case: guards type it in either. */
+    employeeKey: string;
+    company: string;
+    photoId: string | null;
+    isEmployee: Flag;
+    isGuard: Flag;
+    isAdmin: Flag;
+    active: Flag;
+    credentialStatus: User['credentialStatus'];
+    credentialValidUntil: string;
+    pushToken: string | null;
+    createdAt: number;
+  };
+  sessions: { id: string; userId: string; tokenHash: string; expiresAt: number };
+  signInCodes: {
+    emailHash: string;
+    codeHash: string;
+    triesLeft: number;
+    expiresAt: number;
+    requests: number;
+    windowEndsAt: number;
+  };
+  idempotencyKeys: { userId: string; key: string; target: string; answer: string; createdAt: number };
+  declarations: {
+    id: string;
+    userId: string;
+    date: string;
+    /** Order of arrival within the person's day, from 1. */
+    revision: number;
+    answerBits: number;
+    note: string;
+    outcome: Outcome;
+    completedAt: number;
+    filingKey: string | null;
+  };
+  accessEvents: {
+    id: string;
+    userId: string | null;
+    guardId: string | null;
+    checkpoint: string;
+    direction: Direction;
+    result: ScanResult;
+    cause: DenialCause | null;
+    manual: Flag;
+    confirmed: Flag;
+    /** Held by the one event that used up the token. */
+    nonce: string | null;
+    at: number;
+  };
+}

@@ -1,0 +1,92 @@
+import { MINUTE } from '@workplace/domain/site-time';
+import { randomInt } from 'node:crypto';
+import { insertRow, query } from '../../db/query';
+import type { Tables } from '../../db/schema';
+import type { Transaction } from '../../db/store';
+import type { Services } from '../../platform/call';
+import { Refusal } from '../../platform/errors';
+import type { Mail } from '../../platform/mail';
+import type { Site } from '../site/service';
+import { startSession } from './sessions';
+
+const CODE_LIFE = 10 * MINUTE;
+const TRIES = 5;
+// Counted by address and in the database: a whole site may share one IP address, and several servers.
+const REQUESTS_A_WINDOW = 5;
+const WINDOW = 30 * MINUTE;
+
+const hashAddress = (site: Site, email: string): string => site.sign('address', email).toString('hex');
+const hashCode = (site: Site, email: string, code: string): string =>
+  site.sign('code', `${email} ${code}`).toString('hex');
+
+function lockedCode(db: Transaction, emailHash: string): Promise<Tables['signInCodes'] | undefined> {
+  db.lock(`code ${emailHash}`);
+  return db.first(query.selectFrom('signInCodes').selectAll().where('emailHash', '=', emailHash));
+}
+
+function forgetCode(db: Transaction, emailHash: string): Promise<number> {
+  return db.run(query.deleteFrom('signInCodes').where('emailHash', '=', emailHash));
+}
+
+function userByEmail(db: Transaction, email: string): Promise<{ id: string; active: number } | undefined> {
+  return db.first(query.selectFrom('users').select(['id', 'active']).where('email', '=', email));
+}
+
+/** Does the same work for every address, and gives the mail to send only where there is an account. */
+export async function requestCode({ store, clock, site }: Services, email: string): Promise<Mail | null> {
+  const now = clock.now();
+  const emailHash = hashAddress(site, email);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const { siteName } = await site.settings();
+
+  const user = await store.write(async (db) => {
+    const earlier = await lockedCode(db, emailHash);
+    const window =
+      earlier && earlier.windowEndsAt > now ? earlier : { requests: 0, windowEndsAt: now + WINDOW };
+    if (window.requests >= REQUESTS_A_WINDOW) throw new Refusal(429, 'too_many_requests');
+    await forgetCode(db, emailHash);
+    await db.run(
+      insertRow('signInCodes', {
+        emailHash,
+        codeHash: hashCode(site, email, code),
+        triesLeft: TRIES,
+        expiresAt: now + CODE_LIFE,
+        requests: window.requests + 1,
+        windowEndsAt: window.windowEndsAt,
+      }),
+    );
+    return userByEmail(db, email);
+  });
+  if (!user) return null;
+  const text = `Your sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this message.\n`;
+  return { to: email, subject: `Your sign-in code for ${siteName}`, text };
+}
+
+export async function verifyCode(
+  { store, clock, site }: Services,
+  email: string,
+  code: string,
+): Promise<string> {
+  const now = clock.now();
+  const emailHash = hashAddress(site, email);
+
+  // Refusals are returned, not thrown, so that the spent try is committed.
+  const outcome = await store.write(async (db) => {
+    const stored = await lockedCode(db, emailHash);
+    if (!stored || stored.triesLeft === 0 || stored.expiresAt <= now) return new Refusal(401, 'wrong_code');
+    const user = await userByEmail(db, email);
+    if (!user || stored.codeHash !== hashCode(site, email, code)) {
+      await db.run(
+        query
+          .updateTable('signInCodes')
+          .set({ triesLeft: stored.triesLeft - 1 })
+          .where('emailHash', '=', emailHash),
+      );
+      return new Refusal(401, 'wrong_code');
+    }
+    await forgetCode(db, emailHash);
+    return user.active ? startSession(db, user.id, now) : new Refusal(403, 'account_not_enabled');
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

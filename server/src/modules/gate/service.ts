@@ -1,0 +1,100 @@
+import { judgedAt, tokenTiming } from '@workplace/domain/credential';
+import { standingFiling } from '@workplace/domain/declaration';
+import {
+  personDenial,
+  type AccessEvent,
+  type DenialCause,
+  type Direction,
+  type ScanInput,
+} from '@workplace/domain/gate';
+import { insertRow, unlessTaken } from '../../db/query';
+import { flag } from '../../db/schema';
+import type { WriteCall } from '../../platform/call';
+import { found, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import { verifyCode } from '../credential/service';
+import { employeeKeyOf, type PersonFields, type UserRow } from '../people/rows';
+import type { Site } from '../site/service';
+import {
+  confirmEvent,
+  holderByNumber,
+  holderBySession,
+  lastDirection,
+  outcomesOn,
+  ownEvent,
+} from './queries';
+import { toAccessEvent, type EventRow } from './rows';
+
+type Holder = PersonFields & Pick<UserRow, 'active' | 'credentialStatus' | 'credentialValidUntil'>;
+
+interface Judgement {
+  holder?: Holder;
+  cause: DenialCause | null;
+  /** Set when the scan uses up a token. */
+  nonce?: string;
+}
+
+async function judgeHolder({ db, today }: WriteCall, holder: Holder): Promise<DenialCause | null> {
+  const standing = standingFiling(await db.all(outcomesOn({ userId: holder.userId, date: today })));
+  return personDenial({ ...holder, active: holder.active === 1 }, standing?.outcome, today);
+}
+
+async function judgeNumber(call: WriteCall, employeeNo: string): Promise<Judgement> {
+  const holder = await call.db.first(holderByNumber({ employeeKey: employeeKeyOf(employeeNo) }));
+  if (!holder) throw new Refusal(404, 'unknown_employee', { field: 'employeeNo' });
+  return { holder, cause: await judgeHolder(call, holder) };
+}
+
+async function judgeCode(site: Site, call: WriteCall, { token = '', readAt }: ScanInput): Promise<Judgement> {
+  const code = verifyCode(site, token);
+  if (!code) return { cause: 'not_ours' };
+  const holder = await call.db.first(holderBySession({ sessionId: code.sessionId }));
+  if (!holder || holder.expiresAt <= call.now) return { holder, cause: 'signed_out' };
+
+  const timing = tokenTiming(code.startsAt, judgedAt(call.now, readAt ? Date.parse(readAt) : undefined));
+  if (timing !== 'good') return { holder, cause: timing };
+  return { holder, cause: await judgeHolder(call, holder), nonce: code.nonce };
+}
+
+/** Decides a scan and records it. Every verdict, green or red, is exactly one event. */
+export async function scan(site: Site, call: WriteCall, input: ScanInput): Promise<AccessEvent> {
+  const { db, user: guard } = call;
+  const { checkpoint, employeeNo } = input;
+  if (!call.settings.checkpoints.includes(checkpoint))
+    throw new Refusal(400, 'unknown_checkpoint', { field: 'checkpoint' });
+
+  const { holder, cause, nonce } = employeeNo
+    ? await judgeNumber(call, employeeNo)
+    : await judgeCode(site, call, input);
+  let event: EventRow = {
+    id: newId(),
+    userId: holder?.userId ?? null,
+    guardId: guard.id,
+    checkpoint,
+    direction:
+      input.direction ?? (await db.first(lastDirection({ guardId: guard.id })))?.direction ?? 'entry',
+    result: cause ? 'denied' : 'allowed',
+    cause,
+    manual: flag(employeeNo !== undefined),
+    confirmed: 0,
+    nonce: nonce ?? null,
+    at: call.now,
+  };
+  // The nonce's unique index picks one winner among guards who scan the same code at once.
+  if (!(await db.run(unlessTaken(insertRow('accessEvents', event))))) {
+    event = { ...event, result: 'denied', cause: 'reused', nonce: null };
+    await db.run(insertRow('accessEvents', event));
+  }
+  return toAccessEvent({ ...holder, ...event });
+}
+
+/** Settles which way the person went. The verdict itself never changes. */
+export async function confirmScan(
+  { db, user }: WriteCall,
+  id: string,
+  direction: Direction,
+): Promise<AccessEvent> {
+  const event = found(await db.first(ownEvent({ id, guardId: user.id })));
+  await db.run(confirmEvent({ id, direction }));
+  return toAccessEvent({ ...event, direction, confirmed: 1 });
+}

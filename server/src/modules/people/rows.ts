@@ -1,0 +1,63 @@
+import type { Person, Role, User, UserInput } from '@workplace/domain/person';
+import { iso } from '@workplace/domain/site-time';
+import { flag, type Tables } from '../../db/schema';
+
+export type UserRow = Tables['users'];
+
+export const personColumns = [
+  'users.fullName',
+  'users.employeeNo',
+  'users.company',
+  'users.photoId',
+] as const;
+
+/** A row that names a person, with `personColumns` joined on. */
+export type PersonFields = Pick<UserRow, 'fullName' | 'employeeNo' | 'company' | 'photoId'> & {
+  userId: string;
+};
+
+export function toPerson({ userId: id, fullName, employeeNo, company, photoId }: PersonFields): Person {
+  return { id, fullName, employeeNo, company, photoUrl: photoId && `/photos/${photoId}` };
+}
+
+export function toUser(row: UserRow): User {
+  const roles: Role[] = [];
+  if (row.isEmployee) roles.push('employee');
+  if (row.isGuard) roles.push('guard');
+  if (row.isAdmin) roles.push('admin');
+  const { id, fullName, employeeNo, company, photoId } = row;
+  return {
+    ...toPerson({ userId: id, fullName, employeeNo, company, photoId }),
+    // The server is its own identity provider.
+    authSubject: id,
+    email: row.email,
+    roles,
+    active: row.active === 1,
+    credentialStatus: row.credentialStatus,
+    credentialValidUntil: row.credentialValidUntil,
+    pushToken: row.pushToken,
+    createdAt: iso(row.createdAt),
+  };
+}
+
+export function employeeKeyOf(employeeNo: string): string {
+  return employeeNo.toUpperCase();
+}
+
+export function editableColumns(
+  input: UserInput,
+): Omit<UserRow, 'id' | 'photoId' | 'pushToken' | 'createdAt'> {
+  return {
+    email: input.email,
+    fullName: input.fullName,
+    employeeNo: input.employeeNo,
+    employeeKey: employeeKeyOf(input.employeeNo),
+    company: input.company,
+    isEmployee: flag(input.roles.includes('employee')),
+    isGuard: flag(input.roles.includes('guard')),
+    isAdmin: flag(input.roles.includes('admin')),
+    active: flag(input.active),
+    credentialStatus: input.credentialStatus,
+    credentialValidUntil: input.credentialValidUntil,
+  };
+}

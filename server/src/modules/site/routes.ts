@@ -1,0 +1,18 @@
+import { settingsFields } from '@workplace/domain/settings';
+import { z } from 'zod';
+import { query } from '../../db/query';
+import type { Api } from '../../platform/api';
+
+export function siteRoutes(api: Api, demo: boolean): void {
+  const health = {
+    summary: 'Whether the server is ready',
+    answer: z.object({ ready: z.boolean(), demo: z.boolean() }),
+  };
+  api.open('GET', '/health', health, async () => {
+    await api.services.store.read.first(query.selectFrom('site').select('id'));
+    return { ready: true, demo };
+  });
+
+  const site = { summary: 'The settings that the app works by', answer: settingsFields };
+  api.read('/site', 'signed-in', site, ({ settings }) => settings);
+}

@@ -1,0 +1,181 @@
+import { idInput } from '@workplace/domain/fields';
+import type { Role } from '@workplace/domain/person';
+import { parseOptions, problemOf } from '@workplace/domain/problems';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { identifyCaller } from '../modules/auth/sessions';
+import type { Caller, ReadCall, Services, WriteCall } from './call';
+import { Refusal } from './errors';
+import { answerOnce } from './idempotency';
+
+export type Access = 'public' | 'signed-in' | Role;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Spec<Body, Query, Answer> {
+  summary: string;
+  body?: z.ZodType<Body>;
+  query?: z.ZodType<Query>;
+  /** Also a filter: a field that it does not name is never sent. */
+  answer: z.ZodType<Answer>;
+  status?: number;
+}
+
+interface Input<Body, Query> {
+  body: Body;
+  query: Query;
+  /** The path's `:id`, where it has one. */
+  id: string;
+}
+
+type Handler<Call, Body, Query, Answer> = (
+  call: Call,
+  input: Input<Body, Query>,
+) => Promise<NoInfer<Answer>> | NoInfer<Answer>;
+
+export const nothing = z.object({});
+const idParams = z.object({ id: idInput });
+const errorSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
+
+/** An optional query parameter. Left empty, as in `?type=&month=`, it counts as absent. */
+export function filter<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return z.preprocess((text) => text || undefined, schema.optional()).optional();
+}
+
+export function checked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input, parseOptions);
+  if (result.success) return result.data;
+  const { code, ...detail } = problemOf(result.error.issues[0] as z.core.$ZodIssue);
+  throw new Refusal(400, code, detail);
+}
+
+function idempotencyKeyOf(request: FastifyRequest): string | null {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string' || key === '') return null;
+  if (key.length > 200)
+    throw new Refusal(400, 'too_long', { field: 'Idempotency-Key', params: { limit: 200 } });
+  return key;
+}
+
+function inputOf<Body, Query>(request: FastifyRequest): Input<Body, Query> {
+  return {
+    body: request.body as Body,
+    query: request.query as Query,
+    id: (request.params as { id: string }).id,
+  };
+}
+
+/** Declares routes. Whichever way one is added to `app`, it must name who may call it. */
+export class Api {
+  constructor(
+    readonly app: FastifyInstance,
+    readonly services: Services,
+  ) {
+    app.decorateRequest('caller');
+    app.setValidatorCompiler(({ schema }) => (input) => {
+      try {
+        return { value: checked(schema as z.ZodType, input ?? {}) };
+      } catch (error) {
+        return { error: error as Error };
+      }
+    });
+    app.setSerializerCompiler(() => JSON.stringify);
+    app.addHook('onRoute', (route) => {
+      const access = route.config?.access;
+      if (!access) throw new Error(`${route.url} does not say who may call it`);
+      if (access === 'public') return;
+      // Before the body is read, so that a stranger's upload costs nothing.
+      route.onRequest = async (request: FastifyRequest): Promise<void> => {
+        request.caller = await identifyCaller(services, request.headers.authorization);
+        if (access !== 'signed-in' && !request.caller.user.roles.includes(access))
+          throw new Refusal(403, 'forbidden');
+      };
+    });
+  }
+
+  /** A route for callers who have not signed in. */
+  open<Body, Query, Answer>(
+    method: Method,
+    url: string,
+    spec: Spec<Body, Query, Answer>,
+    handle: (
+      input: Input<Body, Query>,
+      request: FastifyRequest,
+    ) => Promise<NoInfer<Answer>> | NoInfer<Answer>,
+  ): void {
+    this.add(method, url, 'public', spec, async (request) =>
+      serialise(spec, await handle(inputOf(request), request)),
+    );
+  }
+
+  read<Query, Answer>(
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Spec<never, Query, Answer>,
+    handle: Handler<ReadCall, never, Query, Answer>,
+  ): void {
+    this.add('GET', url, access, spec, async (request) => {
+      const call = { ...request.caller, db: this.services.store.read };
+      return serialise(spec, await handle(call, inputOf(request)));
+    });
+  }
+
+  /** Runs in one transaction, at most once an Idempotency-Key. */
+  write<Body, Query, Answer>(
+    method: Exclude<Method, 'GET'>,
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Spec<Body, Query, Answer>,
+    handle: Handler<WriteCall, Body, Query, Answer>,
+  ): void {
+    this.add(method, url, access, spec, (request) =>
+      this.services.store.write((db) => {
+        const call = { ...request.caller, db, idempotencyKey: idempotencyKeyOf(request) };
+        return answerOnce(call, `${method} ${request.url}`, async () =>
+          serialise(spec, await handle(call, inputOf(request))),
+        );
+      }),
+    );
+  }
+
+  private add(
+    method: Method,
+    url: string,
+    access: Access,
+    { summary, body, query, answer, status = 200 }: Spec<unknown, unknown, unknown>,
+    respond: (request: FastifyRequest) => Promise<string>,
+  ): void {
+    const schema: FastifySchema = {
+      summary,
+      description: `Access: ${access}`,
+      security: access === 'public' ? [] : [{ session: [] }],
+      ...(body && { body }),
+      ...(query && { querystring: query }),
+      ...(url.includes(':id') && { params: idParams }),
+      response: { [status]: answer, '4xx': errorSchema },
+    };
+    this.app.route({
+      method,
+      url,
+      schema,
+      config: { access },
+      handler: async (request, reply) => {
+        const json = await respond(request);
+        return reply.code(status).type('application/json; charset=utf-8').send(json);
+      },
+    });
+  }
+}
+
+function serialise<Answer>({ answer }: { answer: z.ZodType<Answer> }, value: Answer): string {
+  return JSON.stringify(answer.parse(value));
+}

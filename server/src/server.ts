@@ -1,0 +1,35 @@
+import type { Settings } from '@workplace/domain/settings';
+import type { FastifyInstance } from 'fastify';
+import { buildApp, type AppOptions } from './app';
+import { openStore } from './db/open';
+import { Site } from './modules/site/service';
+import type { Services } from './platform/call';
+import type { Clock } from './platform/clock';
+import type { Mailer } from './platform/mail';
+
+export interface ServerOptions extends AppOptions {
+  /** A PostgreSQL URL or the path of a SQLite file. */
+  database: string;
+  clock: Clock;
+  mailer: Mailer;
+  /** Used only where the database is new. */
+  initialSettings?: Partial<Settings>;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  services: Services;
+}
+
+/** Opens the database and builds the app. Closing the app closes the rest. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { clock, mailer } = options;
+  const store = await openStore(options.database);
+  const services = { store, clock, mailer, site: await Site.open(store, options.initialSettings) };
+  const app = buildApp(services, options);
+  app.addHook('onClose', async () => {
+    mailer.close();
+    await store.close();
+  });
+  return { app, services };
+}

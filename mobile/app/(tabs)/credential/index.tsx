@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { Screen } from '@/components/ui/screen';
+import { readinessLooks } from '@/constants/readiness';
+import { useDeclarations, useReadiness } from '@/hooks/api/use-declarations';
+import { useGo } from '@/hooks/use-go';
+import { Holder } from './_components/holder';
+import { RotatingCode } from './_components/rotating-code';
+
+export default function CredentialScreen(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const declarations = useDeclarations();
+  const readiness = useReadiness(declarations);
+  const focused = useIsFocused();
+  return (
+    <Screen title={t('credential.title')} hero={<Holder />}>
+      {focused && <RotatingCode />}
+      <Callout {...readinessLooks[readiness]} {...t(`readiness.${readiness}`, { returnObjects: true })}>
+        {readiness === 'undeclared' && (
+          <Button label={t('home.declare')} onPress={() => go.to('PreAccess')} />
+        )}
+      </Callout>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { lazy } from 'react';
+import { tabStack } from '../_components/tab-stack';
+
+export default tabStack('GuardTab', { Scan: lazy(() => import('.')) });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HubPanel } from '@/components/ui/hub-panel';
+import { LaunchTile } from '@/components/ui/launch-tile';
+import { ReadState } from '@/components/ui/read-state';
+import { Screen } from '@/components/ui/screen';
+import { useDeclarations, useReadiness } from '@/hooks/api/use-declarations';
+import { useSettings, useUser } from '@/hooks/auth/use-account';
+import { useGo } from '@/hooks/use-go';
+import { StatusBanner } from './_components/status-banner';
+
+const modules = [
+  ['Credential', 'credential', 'qr-code-outline'],
+  ['Activity', 'activity', 'time-outline'],
+] as const;
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const declarations = useDeclarations();
+  const { read, standing } = declarations;
+  return (
+    <Screen
+      title={useUser().fullName}
+      subtitle={useSettings().siteName}
+      read={read}
+      hero={<StatusBanner readiness={useReadiness(declarations)} />}
+    >
+      {Boolean(read.failure?.status) && <ReadState read={read} />}
+      <View className="flex-row flex-wrap gap-2.5">
+        <LaunchTile
+          shade="bg-tile-deep"
+          icon="shield-checkmark-outline"
+          title={t('declaration.title')}
+          line={t('home.preAccessLine')}
+          link={t(standing ? 'home.seeToday' : 'home.declare')}
+          onPress={() => go.to('PreAccess')}
+        />
+      </View>
+      <HubPanel
+        caption={t('home.services')}
+        items={modules.map(([screen, name, icon]) => ({
+          icon,
+          label: t(`${name}.title`),
+          onPress: () => go.to(screen),
+        }))}
+      />
+    </Screen>
+  );
+}

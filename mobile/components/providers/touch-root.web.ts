@@ -1,0 +1,2 @@
+// A browser handles touch itself, and is spared the library's script.
+export { Fragment as TouchRoot } from 'react';

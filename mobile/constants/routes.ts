@@ -1,0 +1,30 @@
+import type { Role } from '@workplace/domain/person';
+import type { IconName } from '@/components/ui/icon';
+
+export const tabs = {
+  HomeTab: { label: 'home', icon: 'grid', role: 'employee', first: 'Home' },
+  CredentialTab: { label: 'credential', icon: 'qr-code', role: 'employee', first: 'Credential' },
+  GuardTab: { label: 'guard', icon: 'scan', role: 'guard', first: 'Scan' },
+  ProfileTab: { label: 'profile', icon: 'person', role: null, first: 'Profile' },
+} as const satisfies Record<string, { label: string; icon: IconName; role: Role | null; first: string }>;
+export type TabName = keyof typeof tabs;
+
+/** Each screen's tab, and its address in the web build. */
+export const screens = {
+  Home: ['HomeTab', 'home'],
+  PreAccess: ['HomeTab', 'pre-access'],
+  Activity: ['HomeTab', 'activity'],
+  Credential: ['CredentialTab', 'credential'],
+  Scan: ['GuardTab', 'guard'],
+  Profile: ['ProfileTab', 'profile'],
+} as const satisfies Record<string, readonly [TabName, string]>;
+export type ScreenName = keyof typeof screens;
+
+export type ScreensOf<Tab extends TabName> = {
+  [Name in ScreenName]: (typeof screens)[Name][0] extends Tab ? Name : never;
+}[ScreenName];
+
+/** The arguments of a screen are those in its address: an id, or none. */
+export type ScreenArgs<Name extends ScreenName> = (typeof screens)[Name][1] extends `${string}:id${string}`
+  ? [id: string]
+  : [];

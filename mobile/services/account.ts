@@ -1,0 +1,98 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore, type AppStore } from '@/store';
+import { keepSaved, type Snapshot } from '@/store/persistence';
+import { connectionChanged, dataChanged } from '@/store/slices/connection';
+import { queueChanged, writeDelivered } from '@/store/slices/outbox';
+import { watchConnection } from './connection-watch';
+import { createSend, type Failure, type Send } from './http';
+import { ServerClock } from './server-clock';
+import { forgetSignIn, type SignInRecord } from './sign-in-record';
+import { Vault } from './vault';
+import { WriteQueue, type QueuedWrite } from './write-queue';
+
+/**
+ * Everything that belongs to one sign-in. The next person gets all new parts,
+ * so a late reply or a waiting write has no way to reach them.
+ */
+export interface Account extends SignInRecord {
+  store: AppStore;
+  clock: ServerClock;
+  send: Send;
+  queue: WriteQueue;
+  /** Ends the work in the background and leaves what is stored. */
+  stop(): Promise<void>;
+}
+
+const SNAPSHOT = 'snapshot';
+const isQueued = (name: string): boolean => name.startsWith('queue/');
+
+async function readQueue(vault: Vault): Promise<QueuedWrite[]> {
+  const stored = await Promise.all(
+    (await vault.names()).filter(isQueued).map((name) => vault.read<QueuedWrite>(name)),
+  );
+  // One saved by a later release is left on disk for that release.
+  return stored.filter((write): write is QueuedWrite => write?.version === 1);
+}
+
+/** Wipes what the phone holds of a sign-in. Unsent writes stay, for this person's next one. */
+export async function wipeAccount({ userId }: SignInRecord): Promise<void> {
+  await forgetSignIn();
+  await (await Vault.open(userId)).wipe(isQueued);
+}
+
+/** Starts from `fresh` after a sign-in, and otherwise from the phone alone, with no wait for the network. */
+export async function openAccount(
+  record: SignInRecord,
+  onSignInLost: (failure: Failure) => void,
+  fresh?: Snapshot,
+): Promise<Account | null> {
+  const vault = await Vault.open(record.userId);
+  if (fresh) await vault.write(SNAPSHOT, fresh);
+  const [snapshot, writes] = await Promise.all([fresh ?? vault.read<Snapshot>(SNAPSHOT), readQueue(vault)]);
+  if (!snapshot) return null;
+
+  let stopped = false;
+  const clock = new ServerClock(snapshot.clockOffset);
+  const send = createSend({ clock, token: record.token, onReply: (failure) => stopped || heard(failure) });
+  const store = createStore(send, snapshot);
+  const saver = keepSaved(store, clock, (next) => vault.write(SNAPSHOT, next));
+  const queue = new WriteQueue(
+    {
+      send,
+      now: clock.now,
+      newKey: randomUUID,
+      disk: {
+        save: (write) => vault.write(`queue/${write.key}`, write),
+        remove: (write) => vault.remove(`queue/${write.key}`),
+      },
+      onChange: (all) => store.dispatch(queueChanged(all)),
+      async onDelivered({ key, kind, completedAt }, answer) {
+        store.dispatch(writeDelivered({ key, kind, completedAt, answer }));
+        store.dispatch(dataChanged());
+        await saver.flush();
+      },
+    },
+    writes,
+  );
+  const connection = watchConnection(store, send, queue.drain);
+
+  function heard(failure: Failure | null): void {
+    store.dispatch(connectionChanged(failure?.status !== 0));
+    if (failure?.status === 401 || failure?.code === 'account_not_enabled') onSignInLost(failure);
+    else if (failure?.code === 'forbidden') connection.refreshProfile();
+  }
+
+  return {
+    ...record,
+    store,
+    clock,
+    send,
+    queue,
+    async stop() {
+      stopped = true;
+      queue.stop();
+      connection.stop();
+      await saver.stop();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { YesNoAnswers } from '@workplace/domain/declaration';
+import type { Direction } from '@workplace/domain/gate';
+
+export interface DeclarationDraft {
+  /** The site day it was begun on. Yesterday's health says nothing of today's. */
+  date: string;
+  answers: Partial<YesNoAnswers>;
+  note: string;
+}
+
+/** What this person chose or began on this phone. The server knows none of it. */
+export interface DeviceState {
+  declarationDraft?: DeclarationDraft;
+  checkpoint?: string;
+  direction?: Direction;
+}
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: {} as DeviceState,
+  reducers: {
+    remembered: (state, { payload }: PayloadAction<DeviceState>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { remembered } = deviceSlice.actions;

@@ -1,0 +1,53 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { colors, fonts, GUTTER } from './constants/theme';
+
+const rem = (points: number): string => `${points / 16}rem`;
+const size = (points: number, line: number): [string, string] => [rem(points), rem(line)];
+
+export default {
+  content: ['./app/**/*.tsx', './components/**/*.tsx', './constants/theme.ts'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no usable types
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: { transparent: 'transparent', ...colors },
+    fontFamily: Object.fromEntries(
+      Object.entries(fonts).map(([name, font]) => [name, [font, 'system-ui', 'sans-serif']]),
+    ),
+    // `font-semibold` names a typeface here, since a phone cannot pick one by weight.
+    fontWeight: {},
+    fontSize: {
+      xs: size(12, 16),
+      sm: size(14, 20),
+      base: size(15, 22),
+      lg: size(17, 24),
+      title: size(20, 26),
+      result: size(24, 30),
+      hero: size(30, 36),
+      verdict: size(36, 42),
+    },
+    // In points, not rem: large text should not swell the gaps around it.
+    spacing: {
+      ...Object.fromEntries(Array.from({ length: 129 }, (_, half) => [half / 2, `${half * 2}px`])),
+      gutter: `${GUTTER}px`,
+    },
+    borderRadius: {
+      input: '8px',
+      control: '14px',
+      card: '16px',
+      hero: '18px',
+      tile: '22px',
+      sheet: '24px',
+      panel: '32px',
+      full: '9999px',
+    },
+  },
+  plugins: [
+    plugin(({ addUtilities }) =>
+      addUtilities({
+        '.pressed': { transform: 'scale(0.96)', opacity: '0.9' },
+        '.column': { width: '100%', maxWidth: '640px', alignSelf: 'center' },
+      }),
+    ),
+  ],
+} satisfies Config;

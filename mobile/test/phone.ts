@@ -1,0 +1,12 @@
+/** The state of the phone's native side, for tests to set and read. */
+export const phone = {
+  keychain: new Map<string, string>(),
+  cameraAllowed: true,
+  /** Set while a camera is on screen. */
+  showToCamera: undefined as ((text: string) => void) | undefined,
+};
+
+beforeEach(() => {
+  phone.keychain.clear();
+  phone.cameraAllowed = true;
+});

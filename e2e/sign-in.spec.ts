@@ -1,0 +1,66 @@
+import { query } from '../server/src/db/query';
+import { expect, test } from './support/fixtures';
+import { heading, openTab, shown, tap } from './support/steps';
+
+test('a wrong code can be corrected, and an inactive account is told to contact support', async ({
+  site,
+}) => {
+  const [{ email }, page] = [await site.person({ active: false }), await site.device()];
+  await page.goto('/');
+  await page.getByLabel('Work e-mail').fill(email);
+  await tap(page, 'Send me a code');
+  await page.getByRole('textbox', { name: 'Code' }).fill('12345');
+  await tap(page, 'Sign in');
+  await expect(shown(page, /That code is wrong/)).toBeVisible();
+  await expect(shown(page, /Demo/)).toBeHidden();
+  await tap(page, 'Change e-mail');
+  await site.enterCode(page, email);
+  await expect(shown(page, 'Account not enabled, contact support')).toBeVisible();
+});
+
+test('tabs follow the roles, and a 403 takes the screen away', async ({ site }) => {
+  const { page, id } = await site.signedIn({ roles: ['employee', 'guard'] });
+  await expect(page.getByRole('tab')).toHaveText([/Home/, /Credential/, /Guard/, /Profile/]);
+  await site.services.store.write((db) =>
+    db.run(query.updateTable('users').set({ isEmployee: 0 }).where('id', '=', id)),
+  );
+  await tap(page, 'Activity');
+  await expect(page.getByRole('tab')).toHaveText([/Guard/, /Profile/]);
+});
+
+test('a reload keeps the sign-in and the screen; a 401 returns to sign-in', async ({ site }) => {
+  const { page } = await site.signedIn();
+  await tap(page, 'Activity');
+  await expect(page).toHaveURL(/\/app\/activity$/);
+  await page.reload();
+  await expect(shown(page, 'No activity yet')).toBeVisible();
+  site.travelTo('2027-03-01T12:00:00Z');
+  await tap(page, 'Back');
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+});
+
+test('signing out leaves nothing of the account on the device, and ends the session', async ({ site }) => {
+  const { page, id } = await site.signedIn();
+  await openTab(page, 'Profile');
+  const ended = page.waitForResponse(/sign-out/);
+  await tap(page, 'Sign out');
+  expect((await ended).status()).toBe(200);
+  await expect(heading(page, /Arrive ready/)).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+});
+
+test('a list that fails says so and can be retried, and never reads as empty', async ({ site }) => {
+  const { page } = await site.signedIn();
+  const failure = {
+    status: 500,
+    headers: { 'x-server-time': String(site.clock.now()) },
+    json: { code: 'server_error' },
+  };
+  await page.route(`${site.url}/activity*`, (route) => route.fulfill(failure));
+  await tap(page, 'Activity');
+  await expect(shown(page, 'This could not be loaded')).toBeVisible();
+  await expect(shown(page, 'No activity yet')).toBeHidden();
+  await page.unrouteAll();
+  await tap(page, 'Try again');
+  await expect(shown(page, 'No activity yet')).toBeVisible();
+});

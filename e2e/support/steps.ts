@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+export const heading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
+/** Screens lower in a stack stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+export const qrCode = (page: Page) => page.getByRole('img', { name: 'Your QR code for the gate' });
+
+export async function choose(page: Page, field: string, option: string) {
+  await tap(page, new RegExp(`^${field}: `));
+  await page.getByRole('radio', { name: option, exact: true }).click();
+}
+
+/** Seven taps: all well, but for a Yes to the question that matches `yesTo`. */
+export async function answerDeclaration(page: Page, yesTo?: RegExp) {
+  const questions = page.getByRole('radiogroup');
+  for (let index = 0; index < 7; index++) {
+    const question = (await questions.nth(index).getAttribute('aria-label'))!;
+    const yes = /fit to work/.test(question) || yesTo?.test(question);
+    await questions
+      .nth(index)
+      .getByRole('radio', { name: yes ? 'Yes' : 'No' })
+      .click();
+  }
+}
+
+/** Nine taps from Home to the result. */
+export async function declare(page: Page, yesTo?: RegExp) {
+  await tap(page, /^Pre-access/);
+  await answerDeclaration(page, yesTo);
+  await tap(page, 'Submit');
+}
+
+/** The worker's own screen, as a camera would see it. */
+export async function photographCredential(page: Page) {
+  await openTab(page, 'Credential');
+  return qrCode(page).screenshot();
+}
+
+export async function enterNumber(page: Page, employeeNo: string) {
+  await tap(page, 'Enter employee number');
+  await page.getByRole('textbox', { name: 'Employee number' }).fill(employeeNo);
+  await tap(page, 'Check');
+}

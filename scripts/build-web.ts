@@ -1,0 +1,30 @@
+// Builds the web app into mobile/dist, unless it was already built from these sources.
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { globSync } from 'tinyglobby';
+import { expo, repository } from './expo';
+
+const dist = join(repository, 'mobile/dist');
+const stampFile = join(dist, '.sources');
+
+const sources = globSync(['mobile/**', 'domain/src/**', 'package-lock.json', 'scripts/build-web.ts'], {
+  cwd: repository,
+  ignore: ['**/node_modules/**', 'mobile/{dist,ios,android,test}/**', '**/*.test.*', '**/*-env.d.ts'],
+}).sort();
+const stamp = sources
+  .reduce(
+    (hash, file) => hash.update(file).update(readFileSync(join(repository, file))),
+    createHash('sha256'),
+  )
+  .digest('hex');
+
+if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {
+  console.log('Building the web app. The first time takes a minute or two.');
+  expo(['export', '--platform', 'web']);
+  for (const file of globSync('**/*.{js,css,ttf,wasm}', { cwd: dist, absolute: true })) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+  writeFileSync(stampFile, stamp);
+}

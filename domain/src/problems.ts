@@ -39,6 +39,9 @@ export const problemMessages = {
   unknown_employee: 'Nobody has that employee number. Check it and try again.',
   unknown_checkpoint: 'That checkpoint is not one of this site’s. Pick another.',
   person_exists: 'Someone already has that e-mail address or employee number',
+  daily_limit: 'That day’s 3 assessments are done. Feeling worse? Tell your supervisor.',
+  action_required: 'Say what was done before closing this',
+  already_closed: 'This has already been closed',
   thresholds_order: 'High must start above Moderate',
 } as const;
 

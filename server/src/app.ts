@@ -2,10 +2,14 @@ import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { activityRoutes } from './modules/activity/routes';
+import { auditRoutes } from './modules/audit/routes';
 import { authRoutes } from './modules/auth/routes';
 import { credentialRoutes } from './modules/credential/routes';
 import { declarationRoutes } from './modules/declarations/routes';
+import { fatigueRoutes } from './modules/fatigue/routes';
+import { followUpRoutes } from './modules/follow-ups/routes';
 import { gateRoutes } from './modules/gate/routes';
+import { noticeRoutes } from './modules/notices/routes';
 import { siteRoutes } from './modules/site/routes';
 import { Api } from './platform/api';
 import type { Services } from './platform/call';
@@ -14,7 +18,17 @@ import { serveWebApp } from './platform/web-app';
 
 const JSON_LIMIT = 64 * 1024;
 
-const modules = [authRoutes, credentialRoutes, declarationRoutes, gateRoutes, activityRoutes];
+const modules = [
+  authRoutes,
+  credentialRoutes,
+  declarationRoutes,
+  gateRoutes,
+  activityRoutes,
+  fatigueRoutes,
+  followUpRoutes,
+  noticeRoutes,
+  auditRoutes,
+];
 
 export interface AppOptions {
   logger?: FastifyServerOptions['logger'];

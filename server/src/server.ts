@@ -2,9 +2,12 @@ import type { Settings } from '@workplace/domain/settings';
 import type { FastifyInstance } from 'fastify';
 import { buildApp, type AppOptions } from './app';
 import { openStore } from './db/open';
+import { remindAdmins } from './modules/follow-ups/reminders';
+import { deliverMail, MAIL_TOPIC } from './modules/notices/mail-outbox';
 import { Site } from './modules/site/service';
 import type { Services } from './platform/call';
 import type { Clock } from './platform/clock';
+import { startJob } from './platform/jobs';
 import type { Mailer } from './platform/mail';
 
 export interface ServerOptions extends AppOptions {
@@ -27,7 +30,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const store = await openStore(options.database);
   const services = { store, clock, mailer, site: await Site.open(store, options.initialSettings) };
   const app = buildApp(services, options);
+  const mail = startJob(app.log, 'mail', () => deliverMail(services, app.log));
+  const jobs = [mail, startJob(app.log, 'reminders', () => remindAdmins(services))];
+  store.wakeUps.on(MAIL_TOPIC, mail.runNow);
   app.addHook('onClose', async () => {
+    await Promise.all(jobs.map((job) => job.stop()));
     mailer.close();
     await store.close();
   });

@@ -14,3 +14,8 @@ export const well: YesNoAnswers = {
 export function declaration({ note = '', ...changes }: Partial<YesNoAnswers> & { note?: string } = {}) {
   return { answers: toAnswerList({ answers: { ...well, ...changes }, note }) };
 }
+
+/** The body of a fatigue assessment with this score. */
+export function assessment(score: number) {
+  return { answers: [0, 1, 2, 3, 4].map((position) => Math.floor((score + 4 - position) / 5)) };
+}

@@ -1,5 +1,6 @@
 import { PAGE_SIZE, type Page } from '@workplace/domain/fields';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Db } from './store';
 
@@ -47,23 +48,47 @@ export interface Order {
   after: Cursor<unknown> | undefined;
 }
 
-export async function readPage<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
+function readAfter<Schema, Table extends keyof Schema, Row>(
   db: Db,
   select: SelectQueryBuilder<Schema, Table, Row>,
   { by, direction, after }: Order,
-  toItem: (row: Row) => Item,
-): Promise<Page<Item>> {
-  const [table, column] = by.split('.');
-  const [key, id] = [sql.ref(by), sql.ref(`${table}.id`)];
+  limit: number,
+): Promise<Row[]> {
+  const [key, id] = [sql.ref(by), sql.ref(by.replace(/\..*/, '.id'))];
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   const rest = after
     ? select.where(sql<SqlBool>`(${key}, ${id}) ${beyond} (${after[0]}, ${after[1]})`)
     : select;
-  const rows = await db.all(
-    rest
-      .orderBy(key, direction)
-      .orderBy(id, direction)
-      .limit(PAGE_SIZE + 1),
-  );
-  return toPage(rows as Row[], (row) => row[column as keyof Row], toItem);
+  return db.all(rest.orderBy(key, direction).orderBy(id, direction).limit(limit)) as Promise<Row[]>;
+}
+
+function sortValue<Row>(row: Row, by: string): unknown {
+  return row[by.replace(/.*\./, '') as keyof Row];
+}
+
+export async function readPage<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
+  db: Db,
+  select: SelectQueryBuilder<Schema, Table, Row>,
+  order: Order,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  return toPage(await readAfter(db, select, order, PAGE_SIZE + 1), (row) => sortValue(row, order.by), toItem);
+}
+
+/** Every row from an instant on, a batch at a time, leaving room between batches for the gate's calls. */
+export async function* readAll<Schema, Table extends keyof Schema, Row extends { id: string }>(
+  db: Db,
+  select: SelectQueryBuilder<Schema, Table, Row>,
+  by: string,
+  from: number,
+): AsyncGenerator<Row[]> {
+  let after: Cursor<unknown> = [from, ''];
+  for (;;) {
+    const rows = await readAfter(db, select, { by, direction: 'asc', after }, 500);
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows;
+    after = [sortValue(last, by), last.id];
+    await nextTurn();
+  }
 }

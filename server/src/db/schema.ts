@@ -1,5 +1,9 @@
+import type { AuditAction } from '@workplace/domain/audit';
 import type { Outcome } from '@workplace/domain/declaration';
+import type { FatigueLevel } from '@workplace/domain/fatigue';
+import type { FollowUpKind, FollowUpStatus } from '@workplace/domain/follow-up';
 import type { DenialCause, Direction, ScanResult } from '@workplace/domain/gate';
+import type { NoticeKind } from '@workplace/domain/notice';
 import type { User } from '@workplace/domain/person';
 
 // Only types that SQLite and PostgreSQL read alike: instants are epoch milliseconds and booleans are 0 or 1.
@@ -63,6 +67,66 @@ export interface Tables {
     confirmed: Flag;
     /** Held by the one event that used up the token. */
     nonce: string | null;
+    at: number;
+  };
+  fatigueResults: {
+    id: string;
+    userId: string;
+    date: string;
+    /** One digit a question. */
+    answers: string;
+    score: number;
+    level: FatigueLevel;
+    fatigueModerateMin: number;
+    fatigueHighMin: number;
+    completedAt: number;
+    filingKey: string | null;
+  };
+  /** Counts of results that name nobody, so that the overview need not read a month of them. */
+  fatigueTallies: { date: string; score: number; level: FatigueLevel; shard: number; count: number };
+  followUps: {
+    id: string;
+    kind: FollowUpKind;
+    userId: string;
+    status: FollowUpStatus;
+    score: number | null;
+    adminsTold: number;
+    completedAt: number;
+    openedAt: number;
+    lastToldAt: number;
+    acknowledgedAt: number | null;
+    acknowledgedBy: string | null;
+    action: string;
+    closedAt: number | null;
+    closedBy: string | null;
+  };
+  notices: {
+    id: string;
+    userId: string;
+    kind: NoticeKind;
+    subjectId: string;
+    /** The person it names. It is erased with them. */
+    aboutUserId: string | null;
+    /** The thing it names. */
+    title: string | null;
+    reminder: Flag;
+    read: Flag;
+    createdAt: number;
+  };
+  mailOutbox: {
+    id: string;
+    userId: string;
+    subject: string;
+    text: string;
+    attempts: number;
+    dueAt: number;
+    createdAt: number;
+  };
+  auditLog: {
+    id: string;
+    action: AuditAction;
+    actorId: string | null;
+    aboutUserId: string | null;
     at: number;
   };
 }

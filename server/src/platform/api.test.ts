@@ -9,7 +9,8 @@ const expectedAccess: [RegExp, string][] = [
   [/^GET \/(health|openapi\.json)$/, 'public'],
   [/^POST \/auth\/code\/(request|verify)$/, 'public'],
   [/^(GET \/(me|site)|POST \/auth\/sign-out)$/, 'signed-in'],
-  [/^\w+ \/(credential|declarations|activity)\b/, 'employee'],
+  [/^\w+ \/(credential|declarations|activity|fatigue)\b/, 'employee'],
+  [/^(\w+ \/notices\b|PUT \/me\/push-token$)/, 'signed-in'],
   [/^\w+ \/scans?\b/, 'guard'],
   [/^\w+ \/admin\//, 'admin'],
 ];

@@ -2,6 +2,7 @@ import { idInput } from '@workplace/domain/fields';
 import type { Role } from '@workplace/domain/person';
 import { parseOptions, problemOf } from '@workplace/domain/problems';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { identifyCaller } from '../modules/auth/sessions';
 import type { Caller, ReadCall, Services, WriteCall } from './call';
@@ -41,6 +42,12 @@ type Handler<Call, Body, Query, Answer> = (
   call: Call,
   input: Input<Body, Query>,
 ) => Promise<NoInfer<Answer>> | NoInfer<Answer>;
+
+export interface FileAnswer {
+  type: string;
+  content: Buffer | Readable;
+  headers?: Record<string, string>;
+}
 
 export const nothing = z.object({});
 const idParams = z.object({ id: idInput });
@@ -123,10 +130,9 @@ export class Api {
     spec: Spec<never, Query, Answer>,
     handle: Handler<ReadCall, never, Query, Answer>,
   ): void {
-    this.add('GET', url, access, spec, async (request) => {
-      const call = { ...request.caller, db: this.services.store.read };
-      return serialise(spec, await handle(call, inputOf(request)));
-    });
+    this.add('GET', url, access, spec, async (request) =>
+      serialise(spec, await handle(this.readCall(request), inputOf(request))),
+    );
   }
 
   /** Runs in one transaction, at most once an Idempotency-Key. */
@@ -147,26 +153,35 @@ export class Api {
     );
   }
 
+  /** A GET that answers with a file. */
+  file<Query>(
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Omit<Spec<never, Query, never>, 'answer'>,
+    handle: Handler<ReadCall, never, Query, FileAnswer>,
+  ): void {
+    this.app.get(url, { schema: schemaOf(url, access, spec), config: { access } }, async (request, reply) => {
+      const { type, content, headers = {} } = await handle(this.readCall(request), inputOf(request));
+      return reply.type(type).headers(headers).send(content);
+    });
+  }
+
+  private readCall(request: FastifyRequest): ReadCall {
+    return { ...request.caller, db: this.services.store.read };
+  }
+
   private add(
     method: Method,
     url: string,
     access: Access,
-    { summary, body, query, answer, status = 200 }: Spec<unknown, unknown, unknown>,
+    spec: Spec<unknown, unknown, unknown>,
     respond: (request: FastifyRequest) => Promise<string>,
   ): void {
-    const schema: FastifySchema = {
-      summary,
-      description: `Access: ${access}`,
-      security: access === 'public' ? [] : [{ session: [] }],
-      ...(body && { body }),
-      ...(query && { querystring: query }),
-      ...(url.includes(':id') && { params: idParams }),
-      response: { [status]: answer, '4xx': errorSchema },
-    };
+    const { answer, status = 200 } = spec;
     this.app.route({
       method,
       url,
-      schema,
+      schema: { ...schemaOf(url, access, spec), response: { [status]: answer, '4xx': errorSchema } },
       config: { access },
       handler: async (request, reply) => {
         const json = await respond(request);
@@ -174,6 +189,21 @@ export class Api {
       },
     });
   }
+}
+
+function schemaOf(
+  url: string,
+  access: Access,
+  { summary, body, query }: Partial<Spec<unknown, unknown, unknown>>,
+): FastifySchema {
+  return {
+    summary,
+    description: `Access: ${access}`,
+    security: access === 'public' ? [] : [{ session: [] }],
+    ...(body && { body }),
+    ...(query && { querystring: query }),
+    ...(url.includes(':id') && { params: idParams }),
+  };
 }
 
 function serialise<Answer>({ answer }: { answer: z.ZodType<Answer> }, value: Answer): string {

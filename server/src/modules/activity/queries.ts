@@ -43,6 +43,7 @@ const sources: Source[] = [
     cause: 'r.cause',
   },
   { type: 'declaration', from: 'declarations r', at: 'r."completedAt"', result: 'r.outcome' },
+  { type: 'fatigue', from: '"fatigueResults" r', at: 'r."completedAt"', result: 'r.level' },
 ];
 
 function select(source: Source, window: Window): RawBuilder<ActivityRow> {

@@ -1,7 +1,8 @@
-import { settingsFields } from '@workplace/domain/settings';
+import { settingsFields, settingsInput } from '@workplace/domain/settings';
 import { z } from 'zod';
 import { query } from '../../db/query';
-import type { Api } from '../../platform/api';
+import { checked, type Api } from '../../platform/api';
+import { changeSettings } from './service';
 
 export function siteRoutes(api: Api, demo: boolean): void {
   const health = {
@@ -15,4 +16,13 @@ export function siteRoutes(api: Api, demo: boolean): void {
 
   const site = { summary: 'The settings that the app works by', answer: settingsFields };
   api.read('/site', 'signed-in', site, ({ settings }) => settings);
+  api.read('/admin/settings', 'admin', site, ({ settings }) => settings);
+
+  api.write(
+    'PATCH',
+    '/admin/settings',
+    'admin',
+    { summary: 'Change some of the settings', body: settingsFields.partial(), answer: settingsFields },
+    ({ db }, { body }) => changeSettings(db, (current) => checked(settingsInput, { ...current, ...body })),
+  );
 }

@@ -1,14 +1,26 @@
 import { defaultSettings, type Settings } from '@workplace/domain/settings';
 import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { insertRow, query, unlessTaken } from '../../db/query';
-import type { Db, Store } from '../../db/store';
+import type { Db, Store, Transaction } from '../../db/store';
 import { found } from '../../platform/errors';
 
-export async function readSettings(db: Db): Promise<{ version: number; settings: Settings }> {
+async function readSettings(db: Db): Promise<{ version: number; settings: Settings }> {
   const { version, settings } = found(
     await db.first(query.selectFrom('site').select(['version', 'settings'])),
   );
   return { version, settings: { ...defaultSettings, ...(JSON.parse(settings) as Partial<Settings>) } };
+}
+
+/** `change` sees the settings as they stand, with other admins' changes held off until it is done. */
+export async function changeSettings(
+  db: Transaction,
+  change: (current: Settings) => Settings,
+): Promise<Settings> {
+  db.lock('settings');
+  const { version, settings: current } = await readSettings(db);
+  const settings = change(current);
+  await db.run(query.updateTable('site').set({ version: version + 1, settings: JSON.stringify(settings) }));
+  return settings;
 }
 
 /** The site's secret, and its settings as last read. */

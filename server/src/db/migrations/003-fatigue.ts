@@ -1,0 +1,52 @@
+import type { Kysely } from 'kysely';
+import { index, mention, owner, primary, required } from './columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('fatigueResults')
+    .addColumn('id', 'text', primary)
+    .addColumn('userId', 'text', owner)
+    .addColumn('date', 'text', required)
+    .addColumn('answers', 'text', required)
+    .addColumn('score', 'integer', required)
+    .addColumn('level', 'text', required)
+    .addColumn('fatigueModerateMin', 'integer', required)
+    .addColumn('fatigueHighMin', 'integer', required)
+    .addColumn('completedAt', 'bigint', required)
+    .addColumn('filingKey', 'text')
+    .execute();
+  await index(db, 'fatigueResults', 'userId', 'completedAt', 'id');
+  await index(db, 'fatigueResults', 'completedAt', 'id');
+
+  await db.schema
+    .createTable('fatigueTallies')
+    .addColumn('date', 'text', required)
+    .addColumn('score', 'integer', required)
+    .addColumn('level', 'text', required)
+    .addColumn('shard', 'integer', required)
+    .addColumn('count', 'integer', required)
+    .addPrimaryKeyConstraint('fatigueTallies_key', ['date', 'score', 'level', 'shard'])
+    .execute();
+
+  await db.schema
+    .createTable('followUps')
+    .addColumn('id', 'text', primary)
+    .addColumn('kind', 'text', required)
+    .addColumn('userId', 'text', owner)
+    .addColumn('status', 'text', required)
+    .addColumn('score', 'integer')
+    .addColumn('adminsTold', 'integer', required)
+    .addColumn('completedAt', 'bigint', required)
+    .addColumn('openedAt', 'bigint', required)
+    .addColumn('lastToldAt', 'bigint', required)
+    .addColumn('acknowledgedAt', 'bigint')
+    .addColumn('acknowledgedBy', 'text', mention)
+    .addColumn('action', 'text', required)
+    .addColumn('closedAt', 'bigint')
+    .addColumn('closedBy', 'text', mention)
+    .execute();
+  await index(db, 'followUps', 'userId');
+  await index(db, 'followUps', 'openedAt', 'id');
+  await index(db, 'followUps', 'status', 'openedAt', 'id');
+  await index(db, 'followUps', 'kind', 'openedAt', 'acknowledgedAt', 'userId');
+}

@@ -1,0 +1,36 @@
+import type { FollowUp } from '@workplace/domain/follow-up';
+import { iso } from '@workplace/domain/site-time';
+import type { InferResult } from 'kysely';
+import { query } from '../../db/query';
+import type { Db } from '../../db/store';
+import { personColumns, toPerson } from '../people/rows';
+
+export async function activeAdminIds(db: Db): Promise<string[]> {
+  const admins = await db.all(
+    query.selectFrom('users').select('id').where('isAdmin', '=', 1).where('active', '=', 1),
+  );
+  return admins.map(({ id }) => id);
+}
+
+export const followUpsWithPeople = query
+  .selectFrom('followUps')
+  .innerJoin('users', 'users.id', 'followUps.userId')
+  .leftJoin('users as acknowledger', 'acknowledger.id', 'followUps.acknowledgedBy')
+  .leftJoin('users as closer', 'closer.id', 'followUps.closedBy')
+  .selectAll('followUps')
+  .select([...personColumns, 'acknowledger.fullName as acknowledgerName', 'closer.fullName as closerName']);
+
+export const isoOrNull = (at: number | null): string | null => (at === null ? null : iso(at));
+
+export function toFollowUp(row: InferResult<typeof followUpsWithPeople>[number]): FollowUp {
+  return {
+    ...row,
+    person: toPerson(row),
+    submittedAt: iso(row.completedAt),
+    openedAt: iso(row.openedAt),
+    acknowledgedAt: isoOrNull(row.acknowledgedAt),
+    acknowledgedBy: row.acknowledgerName,
+    closedAt: isoOrNull(row.closedAt),
+    closedBy: row.closerName,
+  };
+}

@@ -1,0 +1,82 @@
+import type { Page } from '@workplace/domain/fields';
+import { followUpKinds, type Notice, type NoticeFeed } from '@workplace/domain/notice';
+import { iso, SECOND } from '@workplace/domain/site-time';
+import type { SelectQueryBuilder } from 'kysely';
+import { once, type EventEmitter } from 'node:events';
+import { readPage, type Cursor } from '../../db/paging';
+import { query } from '../../db/query';
+import type { Tables } from '../../db/schema';
+import type { ReadCall, WriteCall } from '../../platform/call';
+import { inboxTopic } from './push';
+
+// Under the idle limit of common proxies.
+const LONGEST_WAIT = 25 * SECOND;
+
+type Notices = SelectQueryBuilder<Tables, 'notices', object>;
+
+/** Someone who is no longer an admin no longer sees who was tired or referred. */
+function noticesOf({ user }: ReadCall): Notices {
+  const own = query.selectFrom('notices').where('notices.userId', '=', user.id);
+  return user.roles.includes('admin') ? own : own.where('kind', 'not in', followUpKinds);
+}
+
+export function listNotices(
+  call: ReadCall,
+  after?: Cursor,
+  notices = noticesOf(call),
+): Promise<Page<Notice>> {
+  const named = notices
+    .leftJoin('users', 'users.id', 'notices.aboutUserId')
+    .selectAll('notices')
+    .select('users.fullName');
+  return readPage(call.db, named, { by: 'notices.createdAt', direction: 'desc', after }, (row) => ({
+    ...row,
+    about: row.title ?? row.fullName,
+    reminder: row.reminder === 1,
+    read: row.read === 1,
+    createdAt: iso(row.createdAt),
+  }));
+}
+
+async function readFeed(call: ReadCall): Promise<NoticeFeed> {
+  const notRead = noticesOf(call).where('read', '=', 0);
+  const unread =
+    (await call.db.first(notRead.select((eb) => eb.fn.countAll<number>().as('count'))))?.count ?? 0;
+  const items = unread ? (await listNotices(call, undefined, notRead)).items : [];
+  return { version: `${unread}.${items[0]?.id ?? ''}`, unread, items };
+}
+
+/** Answers at once if the inbox differs from `seen`, and otherwise as soon as it does, or after a while. */
+export async function awaitFeed(
+  call: ReadCall,
+  seen: string | undefined,
+  wakeUps: EventEmitter,
+  waiting: Set<AbortController>,
+): Promise<NoticeFeed> {
+  const wait = new AbortController();
+  const timer = setTimeout(() => wait.abort(), LONGEST_WAIT);
+  waiting.add(wait);
+  // Listen before reading, or a notice that lands in between would be missed.
+  const woken = once(wakeUps, inboxTopic(call.user.id), { signal: wait.signal }).catch(() => {});
+  try {
+    const feed = await readFeed(call);
+    if (feed.version !== seen) return feed;
+    await woken;
+    return await readFeed(call);
+  } finally {
+    clearTimeout(timer);
+    waiting.delete(wait);
+    wait.abort();
+  }
+}
+
+/** Marks those about one record, or all. */
+export async function markRead({ db, user }: WriteCall, subjectId?: string): Promise<void> {
+  const unread = query
+    .updateTable('notices')
+    .set({ read: 1 })
+    .where('userId', '=', user.id)
+    .where('read', '=', 0);
+  if (await db.run(subjectId ? unread.where('subjectId', '=', subjectId) : unread))
+    db.wake(inboxTopic(user.id));
+}

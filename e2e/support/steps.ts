@@ -46,3 +46,19 @@ export async function enterNumber(page: Page, employeeNo: string) {
   await page.getByRole('textbox', { name: 'Employee number' }).fill(employeeNo);
   await tap(page, 'Check');
 }
+
+/** One tap a question. */
+export async function answerFatigue(page: Page, answers: number[], firstQuestion = 1) {
+  for (const [index, answer] of answers.entries()) {
+    await shown(page, `Question ${firstQuestion + index} of 5`).waitFor();
+    await page.getByRole('radio').nth(answer).click();
+  }
+}
+
+/** From Home. Seven taps from the overview to the result. */
+export async function assess(page: Page, answers: number[]) {
+  await tap(page, /^Fatigue/);
+  await tap(page, 'Start assessment');
+  await answerFatigue(page, answers);
+  await tap(page, 'See my result');
+}

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { answerDeclaration, enterNumber, heading, openTab, qrCode, shown, tap } from './steps';
+import { answerDeclaration, answerFatigue, enterNumber, heading, openTab, qrCode, shown, tap } from './steps';
 
 /** A walk through the demo site that stops at each screen. */
 type Tour = (page: Page, stop: (name: string) => Promise<void>) => Promise<void>;
@@ -29,6 +29,18 @@ export const tours: Record<string, Tour> = {
     await stop('cleared');
     await tap(page, 'Back');
     await stop('home');
+    await tap(page, /^Fatigue/);
+    await page.getByTestId('score-point').nth(19).click();
+    await stop('fatigue');
+    await tap(page, 'Start assessment');
+    await stop('fatigue-question');
+    await answerFatigue(page, [3, 3, 3, 3, 2]);
+    await stop('fatigue-review');
+    await tap(page, 'See my result');
+    await stop('fatigue-high');
+    await tap(page, 'Done');
+    await tap(page, 'Back');
+    await stop('home-fatigue');
     await tap(page, 'Activity');
     await stop('activity');
     await tap(page, /^Type: /);
@@ -59,5 +71,28 @@ export const tours: Record<string, Tour> = {
     await stop('verdict-denied');
     await tap(page, 'Exit');
     await stop('scan');
+  },
+
+  async admin(page, stop) {
+    await signIn(page, 'amira');
+    await stop('notice-banner');
+    await tap(page, 'Dismiss');
+    await tap(page, /^Notices/);
+    await stop('notices');
+    await tap(page, 'Back');
+    await openTab(page, 'Admin');
+    await stop('admin');
+    await tap(page, 'Follow-ups');
+    await stop('follow-ups');
+    await tap(page, /^Wendy/);
+    await stop('follow-up');
+    await tap(page, 'Acknowledge');
+    await tap(page, 'Show answers');
+    await stop('follow-up-acknowledged');
+    for (const screen of ['Fatigue overview', 'Settings', 'Audit log']) {
+      await openTab(page, 'Admin');
+      await tap(page, screen);
+      await stop(screen.toLowerCase().replace(/\W+/g, '-'));
+    }
   },
 };

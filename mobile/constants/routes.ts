@@ -5,22 +5,33 @@ export const tabs = {
   HomeTab: { label: 'home', icon: 'grid', role: 'employee', first: 'Home' },
   CredentialTab: { label: 'credential', icon: 'qr-code', role: 'employee', first: 'Credential' },
   GuardTab: { label: 'guard', icon: 'scan', role: 'guard', first: 'Scan' },
+  AdminTab: { label: 'admin', icon: 'briefcase', role: 'admin', first: 'Admin' },
   ProfileTab: { label: 'profile', icon: 'person', role: null, first: 'Profile' },
 } as const satisfies Record<string, { label: string; icon: IconName; role: Role | null; first: string }>;
 export type TabName = keyof typeof tabs;
 
-/** Each screen's tab, and its address in the web build. */
+/** Each screen's tab (null for one that opens over any tab), and its address in the web build. */
 export const screens = {
   Home: ['HomeTab', 'home'],
   PreAccess: ['HomeTab', 'pre-access'],
+  Fatigue: ['HomeTab', 'fatigue'],
+  FatigueForm: ['HomeTab', 'fatigue/new'],
+  FatigueResult: ['HomeTab', 'fatigue/results/:id'],
   Activity: ['HomeTab', 'activity'],
   Credential: ['CredentialTab', 'credential'],
   Scan: ['GuardTab', 'guard'],
+  Admin: ['AdminTab', 'admin'],
+  FollowUps: ['AdminTab', 'admin/follow-ups'],
+  FollowUp: ['AdminTab', 'admin/follow-ups/:id'],
+  FatigueOverview: ['AdminTab', 'admin/fatigue'],
+  Settings: ['AdminTab', 'admin/settings'],
+  Audit: ['AdminTab', 'admin/audit'],
   Profile: ['ProfileTab', 'profile'],
-} as const satisfies Record<string, readonly [TabName, string]>;
+  Notices: [null, 'notices'],
+} as const satisfies Record<string, readonly [TabName | null, string]>;
 export type ScreenName = keyof typeof screens;
 
-export type ScreensOf<Tab extends TabName> = {
+export type ScreensOf<Tab extends TabName | null> = {
   [Name in ScreenName]: (typeof screens)[Name][0] extends Tab ? Name : never;
 }[ScreenName];
 

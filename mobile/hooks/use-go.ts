@@ -17,6 +17,7 @@ export function useGo(): Go {
     () => ({
       to(name, ...[id]) {
         const [tab] = screens[name];
+        if (tab === null) return navigation.dispatch(CommonActions.navigate(name));
         // `initial: false` keeps the tab's first screen beneath, for Back to land on.
         const target = { screen: name, params: paramsOf(id), initial: tabs[tab].first === name, pop: true };
         navigation.dispatch(CommonActions.navigate('Tabs', { screen: tab, params: target }, { pop: true }));

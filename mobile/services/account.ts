@@ -5,6 +5,7 @@ import { connectionChanged, dataChanged } from '@/store/slices/connection';
 import { queueChanged, writeDelivered } from '@/store/slices/outbox';
 import { watchConnection } from './connection-watch';
 import { createSend, type Failure, type Send } from './http';
+import { LocalPush, type PushService } from './push';
 import { ServerClock } from './server-clock';
 import { forgetSignIn, type SignInRecord } from './sign-in-record';
 import { Vault } from './vault';
@@ -19,6 +20,7 @@ export interface Account extends SignInRecord {
   clock: ServerClock;
   send: Send;
   queue: WriteQueue;
+  push: PushService;
   /** Ends the work in the background and leaves what is stored. */
   stop(): Promise<void>;
 }
@@ -74,6 +76,7 @@ export async function openAccount(
     },
     writes,
   );
+  const push = new LocalPush(send, store);
   const connection = watchConnection(store, send, queue.drain);
 
   function heard(failure: Failure | null): void {
@@ -88,9 +91,11 @@ export async function openAccount(
     clock,
     send,
     queue,
+    push,
     async stop() {
       stopped = true;
       queue.stop();
+      push.stop();
       connection.stop();
       await saver.stop();
     },

@@ -46,6 +46,23 @@ jest.mock('expo-secure-store', () => ({
   },
 }));
 
+jest.mock('expo-notifications', () => {
+  const permission = async () => ({ granted: mockPhone.noticesAllowed, canAskAgain: false });
+  return {
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: permission,
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    scheduleNotificationAsync: jest.fn(async () => ''),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: jest.fn(),
+  };
+});
+
 jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ granted: mockPhone.cameraAllowed }, jest.fn(), jest.fn()],
   CameraView({ onBarcodeScanned }: { onBarcodeScanned(result: { data: string }): void }) {
@@ -72,4 +89,7 @@ const report = console.error;
 console.error = (...parts) => void (/not wrapped in act/.test(String(parts[0])) || report(...parts));
 
 configure({ asyncUtilTimeout: 30_000 });
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});

@@ -2,6 +2,7 @@
 export const phone = {
   keychain: new Map<string, string>(),
   cameraAllowed: true,
+  noticesAllowed: true,
   /** Set while a camera is on screen. */
   showToCamera: undefined as ((text: string) => void) | undefined,
 };
@@ -9,4 +10,5 @@ export const phone = {
 beforeEach(() => {
   phone.keychain.clear();
   phone.cameraAllowed = true;
+  phone.noticesAllowed = true;
 });

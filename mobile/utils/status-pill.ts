@@ -8,6 +8,14 @@ const statusTones = {
   cleared: 'good',
   referred: 'bad',
   unsent: 'caution',
+  refused: 'bad',
+  low: 'good',
+  moderate: 'caution',
+  high: 'bad',
+  unread: 'info',
+  open: 'info',
+  acknowledged: 'caution',
+  closed: 'neutral',
 } as const satisfies Record<string, Tone>;
 
 export type Status = keyof typeof statusTones;

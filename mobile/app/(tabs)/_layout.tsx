@@ -1,18 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { tabs, type TabName } from '@/constants/routes';
 import { colors } from '@/constants/theme';
 import { useUser } from '@/hooks/auth/use-account';
 import { linking } from './_components/linking';
+import { NoticeBanner } from './_components/notice-banner';
 import { TabBar } from './_components/tab-bar';
+import AdminLayout from './admin/_layout';
 import CredentialLayout from './credential/_layout';
 import GuardLayout from './guard/_layout';
 import HomeLayout from './home/_layout';
+import NoticesScreen from './notices';
 import ProfileLayout from './profile/_layout';
 
 // Off by default on the web, where a keyboard could then reach the tabs that are out of view.
@@ -26,6 +30,7 @@ const layouts: Record<TabName, ComponentType> = {
   HomeTab: HomeLayout,
   CredentialTab: CredentialLayout,
   GuardTab: GuardLayout,
+  AdminTab: AdminLayout,
   ProfileTab: ProfileLayout,
 };
 
@@ -43,6 +48,23 @@ function Tabs(): ReactElement {
   );
 }
 
+function underBanner({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <NoticeBanner />
+    </>
+  );
+}
+
+function clearOfHomeBar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+      {children}
+    </SafeAreaView>
+  );
+}
+
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -51,8 +73,11 @@ export default function TabsLayout(): ReactElement {
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Navigator screenOptions={{ headerShown: false }} layout={underBanner}>
         <Root.Screen name="Tabs" component={Tabs} />
+        <Root.Group screenLayout={clearOfHomeBar}>
+          <Root.Screen name="Notices" component={NoticesScreen} />
+        </Root.Group>
       </Root.Navigator>
     </NavigationContainer>
   );

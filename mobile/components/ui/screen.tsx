@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabs } from '@/constants/routes';
 import type { Read } from '@/hooks/api/use-read';
 import { useGo } from '@/hooks/use-go';
+import { Bell } from './bell';
 import { RoundButton } from './button';
 import { Pill } from './pill';
 import { Text } from './text';
@@ -59,6 +60,7 @@ export function Frame({
               <Pill tone="caution" icon="cloud-offline-outline" label={t('common.offline')} />
             )}
             {actions}
+            {startsTab && <Bell />}
           </View>
           {pinned}
         </View>

@@ -10,11 +10,10 @@ import {
 import type { Page } from '@workplace/domain/fields';
 import { personDenial, type PersonCause } from '@workplace/domain/gate';
 import { siteDate } from '@workplace/domain/site-time';
-import { useMemo } from 'react';
 import { useSettings, useUser } from '@/hooks/auth/use-account';
 import { useToday } from '@/hooks/use-site-time';
 import type { QueuedWrite } from '@/services/write-queue';
-import { useAppSelector } from '@/store';
+import { useOwnRecords } from './use-own-records';
 import { useRead, type Read } from './use-read';
 
 /** A declaration as the phone knows it, whether or not the server does yet. */
@@ -51,23 +50,12 @@ export interface Declarations {
 
 export function useDeclarations(): Declarations {
   const read = useRead<Page<Declaration>>('/declarations');
-  const { writes, delivered } = useAppSelector(({ outbox }) => outbox);
+  const { stored, queued } = useOwnRecords('declaration', read.data?.items);
   const { timeZone } = useSettings();
   const today = useToday();
 
-  const filings = useMemo(() => {
-    const listed = [...(read.data?.items ?? [])].reverse();
-    const answered = delivered
-      .filter(({ kind }) => kind === 'declaration')
-      .map(({ answer }) => answer as Declaration);
-    const waiting = writes.filter(({ kind, refusal }) => kind === 'declaration' && !refusal);
-    const all = [
-      ...[...listed, ...answered].map(fromServer),
-      ...waiting.map((write) => fromQueue(write, timeZone)),
-    ];
-    return all.filter(({ key }, index) => all.findIndex((each) => each.key === key) === index);
-  }, [read.data, delivered, writes, timeZone]);
-
+  const waiting = queued.filter(({ refusal }) => !refusal);
+  const filings = [...stored.map(fromServer), ...waiting.map((write) => fromQueue(write, timeZone))];
   return { read, filings, standing: standingFiling(filings.filter(({ date }) => date === today)) };
 }
 

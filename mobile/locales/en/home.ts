@@ -2,6 +2,9 @@ export const home = {
   home: {
     services: 'Services',
     preAccessLine: 'Daily health declaration',
+    fatigueLine: 'Five quick questions',
+    fatigueLink: 'Check in',
+    fatigueToday: 'Today: {{level}}',
     declare: 'Declare now',
     seeToday: 'See today’s',
   },

@@ -7,10 +7,14 @@ export const connectionSlice = createSlice({
     online: true,
     /** Counts the times that the server's data may have changed. Screens in view read again when it moves. */
     revision: 0,
+    unreadNotices: 0,
   },
   reducers: {
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    unreadCounted(state, { payload }: PayloadAction<number>) {
+      state.unreadNotices = payload;
     },
     dataChanged(state) {
       state.revision += 1;
@@ -18,4 +22,4 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { connectionChanged, dataChanged } = connectionSlice.actions;
+export const { connectionChanged, dataChanged, unreadCounted } = connectionSlice.actions;

@@ -12,6 +12,9 @@ export interface DeclarationDraft {
 /** What this person chose or began on this phone. The server knows none of it. */
 export interface DeviceState {
   declarationDraft?: DeclarationDraft;
+  fatigueDraft?: { date: string; answers: number[] };
+  pushToken?: string;
+  raisedNotices?: string[];
   checkpoint?: string;
   direction?: Direction;
 }

@@ -1,12 +1,16 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { screens, tabs } from '@/constants/routes';
 
-const tabConfigs = Object.entries(tabs).map(([tab, { first }]) => {
-  const paths = Object.entries(screens).flatMap(([name, [home, path]]) =>
-    home === tab ? [[name, path]] : [],
+function pathsIn(tab: string | null): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(screens).flatMap(([name, [home, path]]) => (home === tab ? [[name, path]] : [])),
   );
-  return [tab, { initialRouteName: first, screens: Object.fromEntries(paths) }];
-});
+}
+
+const tabConfigs = Object.entries(tabs).map(([tab, { first }]) => [
+  tab,
+  { initialRouteName: first, screens: pathsIn(tab) },
+]);
 
 /** Gives each screen an address, so that a browser's Back and Reload work. */
 export const linking = {
@@ -14,6 +18,6 @@ export const linking = {
   config: {
     path: 'app',
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: Object.fromEntries(tabConfigs) } },
+    screens: { Tabs: { screens: Object.fromEntries(tabConfigs) }, ...pathsIn(null) },
   },
 } as LinkingOptions<ParamListBase>;

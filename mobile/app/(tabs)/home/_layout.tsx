@@ -1,10 +1,16 @@
 import { tabStack } from '../_components/tab-stack';
 import ActivityScreen from '../activity';
+import FatigueScreen from '../fatigue';
+import FatigueFormScreen from '../fatigue/form';
+import FatigueResultScreen from '../fatigue/result';
 import PreAccessScreen from '../pre-access';
 import HomeScreen from '.';
 
 export default tabStack('HomeTab', {
   Home: HomeScreen,
   PreAccess: PreAccessScreen,
+  Fatigue: FatigueScreen,
+  FatigueForm: FatigueFormScreen,
+  FatigueResult: FatigueResultScreen,
   Activity: ActivityScreen,
 });

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { useDeclarations, useReadiness } from '@/hooks/api/use-declarations';
 import { useSettings, useUser } from '@/hooks/auth/use-account';
 import { useGo } from '@/hooks/use-go';
+import { FatigueTile } from './_components/fatigue-tile';
 import { StatusBanner } from './_components/status-banner';
 
 const modules = [
@@ -37,6 +38,7 @@ export default function HomeScreen(): ReactElement {
           link={t(standing ? 'home.seeToday' : 'home.declare')}
           onPress={() => go.to('PreAccess')}
         />
+        <FatigueTile />
       </View>
       <HubPanel
         caption={t('home.services')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NoticesOff } from '@/components/notices-off';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { FactRows } from '@/components/ui/facts';
@@ -32,6 +33,7 @@ export default function ProfileScreen(): ReactElement {
           ]}
         />
       </Card>
+      <NoticesOff />
       <SignOutCard />
     </Screen>
   );

@@ -59,7 +59,13 @@ function Referred({ filing }: { filing: OwnFiling }): ReactElement {
       <CallButton label={t('declaration.callHealth')} number={useSettings().siteHealthPhone} />
       <Card caption={t('declaration.because')}>
         {referringQuestions(filing.answers).map((id) => (
-          <ListRow key={id} bare icon="alert" tone="bad" title={t(`declaration.causes.${id}`)} />
+          <ListRow
+            key={id}
+            bare
+            icon="alert"
+            tone="bad"
+            title={t(id === 'fit_for_duty' ? 'declaration.unfit' : `declaration.topics.${id}`)}
+          />
         ))}
       </Card>
       <Card caption={t('declaration.next')}>

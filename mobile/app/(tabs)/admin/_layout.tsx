@@ -1,0 +1,12 @@
+import { lazy } from 'react';
+import { tabStack } from '../_components/tab-stack';
+
+// Loaded on demand: most people never see these.
+export default tabStack('AdminTab', {
+  Admin: lazy(() => import('.')),
+  FollowUps: lazy(() => import('./follow-ups')),
+  FollowUp: lazy(() => import('./follow-ups/review')),
+  FatigueOverview: lazy(() => import('./fatigue')),
+  Settings: lazy(() => import('./settings')),
+  Audit: lazy(() => import('./audit')),
+});

@@ -1,0 +1,37 @@
+import { followUpStatuses, type FollowUp } from '@workplace/domain/follow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReviewQueue } from '@/components/review-queue';
+import { useGo } from '@/hooks/use-go';
+import { useSiteFormat } from '@/hooks/use-site-time';
+import { statusPill } from '@/utils/status-pill';
+import { causeText } from './_components/cause-text';
+import { useWaited } from './_components/use-waited';
+
+export default function FollowUpsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const waited = useWaited();
+  const { dayAndTime } = useSiteFormat();
+  return (
+    <ReviewQueue<FollowUp>
+      title={t('admin.screens.FollowUps')}
+      url="/admin/follow-ups"
+      statuses={followUpStatuses}
+      row={(item) => ({
+        icon: item.kind === 'fatigue_high' ? 'moon-outline' : 'medkit-outline',
+        title: item.person.fullName,
+        lines: [
+          causeText(item),
+          dayAndTime(item.submittedAt),
+          item.acknowledgedBy && t('followUp.takenUpBy', { name: item.acknowledgedBy }),
+        ],
+        pill:
+          item.status === 'open'
+            ? { tone: 'bad', icon: 'time', label: waited(item.openedAt) }
+            : statusPill(item.status),
+        onPress: () => go.to('FollowUp', item.id),
+      })}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface Alert {
+  id: string;
+  /** Shown on the lock screen, so it names nobody. */
+  title: string;
+  body: string;
+  /** Handed back when the alert is tapped. */
+  data: Record<string, string>;
+}
+
+/** The device's own notifications. */
+export interface Alerts {
+  /** False where the question may only follow a tap. */
+  mayAskUnprompted: boolean;
+  permission(): Promise<PermissionState>;
+  ask(): Promise<PermissionState>;
+  show(alert: Alert): Promise<void>;
+  onTap(handler: (data: Alert['data']) => void): () => void;
+}
+
+const channelId = 'notices';
+
+// An open app draws its own banner, and still wants the sound.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows neither its permission question nor a notification until a channel exists. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: t('notices.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function stateOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionState {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export const alerts: Alerts = {
+  mayAskUnprompted: true,
+  permission: async () => stateOf(await Notifications.getPermissionsAsync()),
+  async ask() {
+    await ensureChannel();
+    return stateOf(await Notifications.requestPermissionsAsync());
+  },
+  async show({ id, ...content }) {
+    await ensureChannel();
+    const trigger = Platform.OS === 'android' ? { channelId } : null;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, sound: true },
+      trigger,
+    });
+  },
+  onTap(handler) {
+    function tapped(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      handler(response.notification.request.content.data as Alert['data']);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(tapped);
+    // The tap may be what started the app.
+    tapped(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -9,7 +9,15 @@ import { createDemo } from '../server/src/demo/server';
 import { findChromium, quietBrowser } from './chromium';
 import { repository } from './expo';
 
-const inDocs = ['home', 'credential', 'declaration-form', 'referred', 'verdict-allowed'];
+const inDocs = [
+  'home',
+  'credential',
+  'declaration-form',
+  'referred',
+  'fatigue',
+  'fatigue-high',
+  'verdict-allowed',
+];
 
 const { values: options } = parseArgs({
   options: {

@@ -5,6 +5,7 @@ export const auditActions = [
   'fatigue_answers_opened',
   'declaration_answers_opened',
   'fatigue_exported',
+  'access_log_exported',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -18,6 +18,8 @@ export const followUpSchema = z.object({
   userId: z.string(),
   person: personSchema,
   score: z.number().nullable(),
+  /** Their last recorded passage is an entry. */
+  mayBeOnSite: z.boolean(),
   /** When the person filled in the form, which is earlier than `openedAt` if they had no signal. */
   submittedAt: instant,
   openedAt: instant,

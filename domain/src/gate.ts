@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Outcome } from './declaration';
-import { instant, instantInput, requiredText } from './fields';
+import { date, instant, instantInput, requiredText } from './fields';
 import { personSchema, type User } from './person';
 import { failWith } from './problems';
 
@@ -51,6 +51,11 @@ export type Direction = (typeof directions)[number];
 export const scanResults = ['allowed', 'denied'] as const;
 export type ScanResult = (typeof scanResults)[number];
 
+/** Whether the person went through. Nobody is kept from leaving, so a denied exit is still an exit. */
+export function isPassage({ result, direction }: { result: ScanResult; direction: Direction }): boolean {
+  return result === 'allowed' || direction === 'exit';
+}
+
 export const scanInput = z
   .object({
     token: z.string().optional(),
@@ -83,3 +88,29 @@ export const accessEventSchema = z.object({
   person: personSchema.nullable(),
 });
 export type AccessEvent = z.infer<typeof accessEventSchema>;
+
+export interface AccessFilter {
+  date?: string;
+  userId?: string;
+  checkpoint?: string;
+  result?: ScanResult;
+}
+
+export const insideSchema = z.object({
+  id: z.string(),
+  person: personSchema,
+  checkpoint: z.string(),
+  since: instant,
+});
+export type Inside = z.infer<typeof insideSchema>;
+
+export const boardSchema = z.object({
+  date,
+  /** People, by the declaration that stands. */
+  cleared: z.number(),
+  referred: z.number(),
+  inside: z.number(),
+  /** Scans. */
+  denials: z.record(z.enum(denialReasons), z.number()),
+});
+export type Board = z.infer<typeof boardSchema>;

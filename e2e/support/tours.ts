@@ -27,6 +27,9 @@ export const tours: Record<string, Tour> = {
     await tap(page, 'Submit');
     await heading(page, 'Cleared').waitFor();
     await stop('cleared');
+    await page.getByRole('switch', { name: 'Remind me to declare' }).click();
+    await page.mouse.wheel(0, 2000);
+    await stop('recent-days');
     await tap(page, 'Back');
     await stop('home');
     await tap(page, /^Fatigue/);
@@ -89,7 +92,14 @@ export const tours: Record<string, Tour> = {
     await tap(page, 'Acknowledge');
     await tap(page, 'Show answers');
     await stop('follow-up-acknowledged');
-    for (const screen of ['Fatigue overview', 'Settings', 'Audit log']) {
+    for (const screen of [
+      'Fatigue overview',
+      'Today’s board',
+      'Access log',
+      'Who is inside',
+      'Settings',
+      'Audit log',
+    ]) {
       await openTab(page, 'Admin');
       await tap(page, screen);
       await stop(screen.toLowerCase().replace(/\W+/g, '-'));

@@ -3,6 +3,7 @@ import { createStore, type AppStore } from '@/store';
 import { keepSaved, type Snapshot } from '@/store/persistence';
 import { connectionChanged, dataChanged } from '@/store/slices/connection';
 import { queueChanged, writeDelivered } from '@/store/slices/outbox';
+import { alerts } from './alerts';
 import { watchConnection } from './connection-watch';
 import { createSend, type Failure, type Send } from './http';
 import { LocalPush, type PushService } from './push';
@@ -39,6 +40,7 @@ async function readQueue(vault: Vault): Promise<QueuedWrite[]> {
 /** Wipes what the phone holds of a sign-in. Unsent writes stay, for this person's next one. */
 export async function wipeAccount({ userId }: SignInRecord): Promise<void> {
   await forgetSignIn();
+  alerts.schedule([]).catch(() => {});
   await (await Vault.open(userId)).wipe(isQueued);
 }
 

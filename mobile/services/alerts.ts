@@ -20,15 +20,18 @@ export interface Alerts {
   permission(): Promise<PermissionState>;
   ask(): Promise<PermissionState>;
   show(alert: Alert): Promise<void>;
+  /** Replaces whatever was scheduled. `at` is by the device's own clock. */
+  schedule(planned: (Alert & { at: number })[]): Promise<void>;
   onTap(handler: (data: Alert['data']) => void): () => void;
 }
 
 const channelId = 'notices';
+let scheduling = Promise.resolve();
 
-// An open app draws its own banner, and still wants the sound.
+// An open app draws its own banner for a notice, and still wants the sound.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
+  handleNotification: async ({ request }) => ({
+    shouldShowBanner: !request.content.data?.kind,
     shouldShowList: true,
     shouldPlaySound: true,
     shouldSetBadge: false,
@@ -64,6 +67,28 @@ export const alerts: Alerts = {
       content: { ...content, sound: true },
       trigger,
     });
+  },
+  schedule(planned) {
+    // In turn, or a slow earlier plan could put back a reminder that a later one took away.
+    scheduling = scheduling
+      .catch(() => {})
+      .then(async () => {
+        await ensureChannel();
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        for (const { id, at, ...content } of planned) {
+          const trigger = {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: at,
+            channelId,
+          } as const;
+          await Notifications.scheduleNotificationAsync({
+            identifier: id,
+            content: { ...content, sound: true },
+            trigger,
+          });
+        }
+      });
+    return scheduling;
   },
   onTap(handler) {
     function tapped(response: Notifications.NotificationResponse | null): void {

@@ -1,6 +1,7 @@
 import type { Alert, Alerts, PermissionState } from './alerts';
 
 const supported = 'Notification' in window;
+let timers: ReturnType<typeof setTimeout>[] = [];
 const tapHandlers = new Set<(data: Alert['data']) => void>();
 
 const stateOf = (permission: NotificationPermission): PermissionState =>
@@ -15,6 +16,13 @@ export const alerts: Alerts = {
       window.focus();
       for (const handler of tapHandlers) handler(data);
     };
+  },
+  // A page can remind only while it stays open.
+  async schedule(planned) {
+    timers.forEach(clearTimeout);
+    timers = planned.map((alert) =>
+      setTimeout(() => alerts.show(alert).catch(() => {}), alert.at - Date.now()),
+    );
   },
   onTap(handler) {
     tapHandlers.add(handler);

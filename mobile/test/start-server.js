@@ -11,4 +11,10 @@ module.exports = async () => {
   globalThis.standIn = server;
   const [greeting] = await once(server.stdout, 'data');
   process.env.EXPO_PUBLIC_SERVER_URL = /http:\S+/.exec(greeting)[0];
+  // Midday, so that no test meets midnight by chance.
+  await fetch(`${process.env.EXPO_PUBLIC_SERVER_URL}/stand-in/clock`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ now: '2027-01-06T12:00:00Z' }),
+  });
 };

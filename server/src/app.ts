@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { accessLogRoutes } from './modules/access-log/routes';
 import { activityRoutes } from './modules/activity/routes';
 import { auditRoutes } from './modules/audit/routes';
 import { authRoutes } from './modules/auth/routes';
@@ -10,6 +11,7 @@ import { fatigueRoutes } from './modules/fatigue/routes';
 import { followUpRoutes } from './modules/follow-ups/routes';
 import { gateRoutes } from './modules/gate/routes';
 import { noticeRoutes } from './modules/notices/routes';
+import { peopleRoutes } from './modules/people/routes';
 import { siteRoutes } from './modules/site/routes';
 import { Api } from './platform/api';
 import type { Services } from './platform/call';
@@ -28,6 +30,8 @@ const modules = [
   followUpRoutes,
   noticeRoutes,
   auditRoutes,
+  accessLogRoutes,
+  peopleRoutes,
 ];
 
 export interface AppOptions {

@@ -50,6 +50,18 @@ export const declaration = {
     nextTold: 'Your answers are with site health, who will follow up with you.',
     nextTomorrow:
       'A referral cannot be replaced or overridden, so there is no form today. You can declare again after midnight.',
+    recent: 'Recent days',
+    noneThatDay: 'No declaration',
+    stands: 'Stands',
+    replaced: 'Replaced',
+    reminder: {
+      caption: 'Reminder',
+      toggle: 'Remind me to declare',
+      hint: 'Skipped on a day when you have already declared.',
+      time: 'Time at the site',
+      title: 'Declaration due',
+      body: 'Declare before you reach the gate.',
+    },
     forDay: 'For',
     completedAt: 'Completed at',
     showCredential: 'Show my credential',

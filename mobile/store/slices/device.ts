@@ -13,6 +13,8 @@ export interface DeclarationDraft {
 export interface DeviceState {
   declarationDraft?: DeclarationDraft;
   fatigueDraft?: { date: string; answers: number[] };
+  /** HH:mm on the site's clocks; unset for no reminder. */
+  reminderTime?: string;
   pushToken?: string;
   raisedNotices?: string[];
   checkpoint?: string;

@@ -28,6 +28,9 @@ function cursorOf<Key>(key: z.ZodType<Key>): z.ZodType<Cursor<Key> | undefined, 
 /** For lists sorted by an instant. */
 export const pageQuery = z.object({ cursor: cursorOf(z.int()) });
 
+/** For lists sorted by a name. */
+export const namePageQuery = z.object({ cursor: cursorOf(storable) });
+
 /** `rows` holds one more than a page when there is a next. */
 export function toPage<Row extends { id: string }, Item>(
   rows: Row[],

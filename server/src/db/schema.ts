@@ -23,6 +23,8 @@ export interface Tables {
     /** The number in upper case: guards type it in either. */
     employeeKey: string;
     company: string;
+    /** Name first, without case or accents. Lists sort by it, and searches look in it. */
+    searchText: string;
     photoId: string | null;
     isEmployee: Flag;
     isGuard: Flag;
@@ -69,6 +71,8 @@ export interface Tables {
     nonce: string | null;
     at: number;
   };
+  /** Those whose last recorded passage is an entry, by user id. */
+  inside: { id: string; since: number; checkpoint: string };
   fatigueResults: {
     id: string;
     userId: string;

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Touch } from '@/components/ui/touch';
 import { colors } from '@/constants/theme';
 import { useAccount } from '@/hooks/auth/use-account';
+import { useGo } from '@/hooks/use-go';
 import { isKnownNotice, noticeRow, useOpenNotice } from '@/hooks/use-notices';
 import { alerts } from '@/services/alerts';
 
@@ -21,6 +22,7 @@ export function NoticeBanner(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   const { push } = useAccount();
   const [notice, setNotice] = useState<Notice>();
+  const go = useGo();
   const openNotice = useOpenNotice();
   const open = useLatestCallback((tapped: Pick<Notice, 'kind' | 'subjectId'>) => {
     setNotice(undefined);
@@ -30,11 +32,15 @@ export function NoticeBanner(): ReactElement | null {
   useEffect(() => {
     const stops = [
       push.onNotification((arrived) => isKnownNotice(arrived) && setNotice(arrived)),
-      alerts.onTap((data) => isKnownNotice(data) && open(data as Pick<Notice, 'kind' | 'subjectId'>)),
+      alerts.onTap((data) =>
+        isKnownNotice(data)
+          ? open(data as Pick<Notice, 'kind' | 'subjectId'>)
+          : data.reminder && go.to('PreAccess'),
+      ),
     ];
     void push.register();
     return () => stops.forEach((stop) => stop());
-  }, [push, open]);
+  }, [push, open, go]);
 
   useEffect(() => {
     if (!notice) return;

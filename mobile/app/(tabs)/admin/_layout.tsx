@@ -7,6 +7,9 @@ export default tabStack('AdminTab', {
   FollowUps: lazy(() => import('./follow-ups')),
   FollowUp: lazy(() => import('./follow-ups/review')),
   FatigueOverview: lazy(() => import('./fatigue')),
+  Board: lazy(() => import('./gate')),
+  AccessLog: lazy(() => import('./gate/access-log')),
+  Inside: lazy(() => import('./gate/inside')),
   Settings: lazy(() => import('./settings')),
   Audit: lazy(() => import('./audit')),
 });

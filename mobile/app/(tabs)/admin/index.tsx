@@ -16,6 +16,9 @@ const panels = {
   health: [
     ['FollowUps', 'medkit-outline'],
     ['FatigueOverview', 'moon-outline'],
+    ['Board', 'stats-chart-outline'],
+    ['AccessLog', 'list-outline'],
+    ['Inside', 'location-outline'],
   ],
   site: [
     ['Settings', 'settings-outline'],

@@ -8,6 +8,7 @@ import { ChoiceSheet } from '@/components/ui/select-field';
 import { useSettings } from '@/hooks/auth/use-account';
 import { useAppSelector } from '@/store';
 import { ManualEntry } from './_components/manual-entry';
+import { RecentScans } from './_components/recent-scans';
 import { useCheckpoint } from './_components/use-checkpoint';
 import { useScanner } from './_components/use-scanner';
 import { Verdict } from './_components/verdict';
@@ -33,6 +34,7 @@ function Station({ checkpoint }: { checkpoint: string }): ReactElement {
       )}
       <Viewfinder checking={stage.name === 'checking'} onCode={scanner.onCode} />
       <Button kind="secondary" icon="keypad-outline" label={t('gate.manual')} onPress={scanner.startTyping} />
+      <RecentScans />
       {stage.name === 'typing' && <ManualEntry onSubmit={scanner.checkNumber} onClose={scanner.dismiss} />}
       {(stage.name === 'verdict' || stage.name === 'failed') && <Verdict stage={stage} scanner={scanner} />}
     </>

@@ -7,6 +7,7 @@ import { ReadState } from '@/components/ui/read-state';
 import { Screen } from '@/components/ui/screen';
 import { useDeclarations, useReadiness } from '@/hooks/api/use-declarations';
 import { useSettings, useUser } from '@/hooks/auth/use-account';
+import { useDeclarationReminder } from '@/hooks/use-declaration-reminder';
 import { useGo } from '@/hooks/use-go';
 import { FatigueTile } from './_components/fatigue-tile';
 import { StatusBanner } from './_components/status-banner';
@@ -21,6 +22,7 @@ export default function HomeScreen(): ReactElement {
   const go = useGo();
   const declarations = useDeclarations();
   const { read, standing } = declarations;
+  useDeclarationReminder(standing !== undefined);
   return (
     <Screen
       title={useUser().fullName}

@@ -18,6 +18,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('employeeNo', 'text', required)
     .addColumn('employeeKey', 'text', unique)
     .addColumn('company', 'text', required)
+    .addColumn('searchText', 'text', required)
     .addColumn('photoId', 'text')
     .addColumn('isEmployee', 'integer', required)
     .addColumn('isGuard', 'integer', required)
@@ -29,6 +30,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await index(db, 'users', 'isAdmin');
+  await index(db, 'users', 'searchText', 'id');
 
   await db.schema
     .createTable('sessions')

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { index, mention, owner, primary, required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -16,6 +16,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addUniqueConstraint('declarations_revision', ['userId', 'date', 'revision'])
     .execute();
   await index(db, 'declarations', 'userId', 'completedAt', 'id');
+  await index(db, 'declarations', 'date', 'revision');
+  await index(db, 'declarations', 'date', 'outcome');
 
   await db.schema
     .createTable('accessEvents')
@@ -33,4 +35,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
   await index(db, 'accessEvents', 'userId', 'at', 'id');
   await index(db, 'accessEvents', 'guardId', 'at', 'id');
+  await index(db, 'accessEvents', 'checkpoint', 'at', 'id');
+  await index(db, 'accessEvents', 'at', 'id');
+  await db.schema
+    .createIndex('accessEvents_denials')
+    .on('accessEvents')
+    .columns(['at', 'id', 'cause'])
+    .where(sql.ref('result'), '=', 'denied')
+    .execute();
+
+  await db.schema
+    .createTable('inside')
+    .addColumn('id', 'text', (column) => owner(column).primaryKey())
+    .addColumn('since', 'bigint', required)
+    .addColumn('checkpoint', 'text', required)
+    .execute();
+  await index(db, 'inside', 'since', 'id');
 }

@@ -15,6 +15,7 @@ import type { WriteCall } from '../../platform/call';
 import { Refusal } from '../../platform/errors';
 import { filingDate } from '../../platform/filing-date';
 import { newId } from '../../platform/ids';
+import { openFollowUp } from '../follow-ups/service';
 import { lockPerson } from '../people/service';
 import { filingsSince } from './queries';
 
@@ -60,5 +61,7 @@ export async function fileDeclaration(call: WriteCall, filing: NewFiling): Promi
     filingKey,
   };
   await db.run(insertRow('declarations', row));
+  if (row.outcome === 'referred')
+    await openFollowUp(call, { ...row, kind: 'declaration_referred', score: null });
   return toDeclaration(row, [...earlier, row]);
 }

@@ -17,7 +17,9 @@ export const followUpsWithPeople = query
   .innerJoin('users', 'users.id', 'followUps.userId')
   .leftJoin('users as acknowledger', 'acknowledger.id', 'followUps.acknowledgedBy')
   .leftJoin('users as closer', 'closer.id', 'followUps.closedBy')
+  .leftJoin('inside', 'inside.id', 'followUps.userId')
   .selectAll('followUps')
+  .select('inside.since')
   .select([...personColumns, 'acknowledger.fullName as acknowledgerName', 'closer.fullName as closerName']);
 
 export const isoOrNull = (at: number | null): string | null => (at === null ? null : iso(at));
@@ -26,6 +28,7 @@ export function toFollowUp(row: InferResult<typeof followUpsWithPeople>[number])
   return {
     ...row,
     person: toPerson(row),
+    mayBeOnSite: row.since !== null,
     submittedAt: iso(row.completedAt),
     openedAt: iso(row.openedAt),
     acknowledgedAt: isoOrNull(row.acknowledgedAt),

@@ -1,8 +1,32 @@
+import { pageOf } from '@workplace/domain/fields';
 import { accessEventSchema, confirmInput, scanInput } from '@workplace/domain/gate';
+import { DAY } from '@workplace/domain/site-time';
+import { pageQuery, readPage } from '../../db/paging';
 import type { Api } from '../../platform/api';
+import { eventsWithPeople } from './queries';
+import { toAccessEvent } from './rows';
 import { confirmScan, scan } from './service';
 
 export function gateRoutes(api: Api): void {
+  api.read(
+    '/scans',
+    'guard',
+    {
+      summary: 'One’s own scans of the last 24 hours, newest first',
+      query: pageQuery,
+      answer: pageOf(accessEventSchema),
+    },
+    ({ db, user, now }, { query }) => {
+      const own = eventsWithPeople.where('guardId', '=', user.id).where('at', '>', now - DAY);
+      return readPage(
+        db,
+        own,
+        { by: 'accessEvents.at', direction: 'desc', after: query.cursor },
+        toAccessEvent,
+      );
+    },
+  );
+
   api.write(
     'POST',
     '/scan',

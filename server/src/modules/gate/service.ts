@@ -14,7 +14,9 @@ import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { verifyCode } from '../credential/service';
 import { employeeKeyOf, type PersonFields, type UserRow } from '../people/rows';
+import { lockPerson } from '../people/service';
 import type { Site } from '../site/service';
+import { notePassage, reviewPresence } from './presence';
 import {
   confirmEvent,
   holderByNumber,
@@ -35,6 +37,8 @@ interface Judgement {
 }
 
 async function judgeHolder({ db, today }: WriteCall, holder: Holder): Promise<DenialCause | null> {
+  // A referral that is being filed at this moment is waited for.
+  lockPerson(db, holder.userId);
   const standing = standingFiling(await db.all(outcomesOn({ userId: holder.userId, date: today })));
   return personDenial({ ...holder, active: holder.active === 1 }, standing?.outcome, today);
 }
@@ -85,6 +89,7 @@ export async function scan(site: Site, call: WriteCall, input: ScanInput): Promi
     event = { ...event, result: 'denied', cause: 'reused', nonce: null };
     await db.run(insertRow('accessEvents', event));
   }
+  await notePassage(db, event);
   return toAccessEvent({ ...holder, ...event });
 }
 
@@ -95,6 +100,8 @@ export async function confirmScan(
   direction: Direction,
 ): Promise<AccessEvent> {
   const event = found(await db.first(ownEvent({ id, guardId: user.id })));
+  if (event.userId) lockPerson(db, event.userId);
   await db.run(confirmEvent({ id, direction }));
+  if (event.userId && event.direction !== direction) await reviewPresence(db, event.userId);
   return toAccessEvent({ ...event, direction, confirmed: 1 });
 }

@@ -44,6 +44,10 @@ export function employeeKeyOf(employeeNo: string): string {
   return employeeNo.toUpperCase();
 }
 
+export function foldedText(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
 export function editableColumns(
   input: UserInput,
 ): Omit<UserRow, 'id' | 'photoId' | 'pushToken' | 'createdAt'> {
@@ -53,6 +57,7 @@ export function editableColumns(
     employeeNo: input.employeeNo,
     employeeKey: employeeKeyOf(input.employeeNo),
     company: input.company,
+    searchText: foldedText([input.fullName, input.employeeNo, input.email, input.company].join(' ')),
     isEmployee: flag(input.roles.includes('employee')),
     isGuard: flag(input.roles.includes('guard')),
     isAdmin: flag(input.roles.includes('admin')),

@@ -23,6 +23,7 @@ export default function FollowUpsScreen(): ReactElement {
         title: item.person.fullName,
         lines: [
           causeText(item),
+          item.mayBeOnSite && item.status !== 'closed' && t('followUp.onSite'),
           dayAndTime(item.submittedAt),
           item.acknowledgedBy && t('followUp.takenUpBy', { name: item.acknowledgedBy }),
         ],

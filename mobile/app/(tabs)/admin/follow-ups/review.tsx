@@ -59,6 +59,14 @@ function Review({ item }: { item: FollowUp }): ReactElement {
             item.status === 'open' ? t('followUp.waitingFor', { duration: waited(item.openedAt) }) : undefined
           }
         />
+        {item.mayBeOnSite && item.status !== 'closed' && (
+          <Callout
+            tone="caution"
+            icon="location"
+            title={t('followUp.onSite')}
+            text={t('followUp.onSiteHint')}
+          />
+        )}
       </PersonCard>
       {item.status === 'open' && (
         <Button

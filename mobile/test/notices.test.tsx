@@ -49,7 +49,11 @@ test('a worker answers five questions, and sees the result and its chart', async
   await tap('See my result');
   await screen.findByLabelText('Score 9 out of 20');
   await tap('Done');
-  fireEvent(await screen.findByTestId('score-plot'), 'layout', { nativeEvent: { layout: { width: 240 } } });
-  await tap('Earlier result');
+  const plot = await screen.findByTestId('score-plot');
+  // gifted-charts starts timers that it never clears.
+  jest.useFakeTimers();
+  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 240 } } });
+  fireEvent.press(screen.getByRole('button', { name: 'Earlier result' }));
+  jest.useRealTimers();
   expect(screen.getByText('Might yawn')).toBeOnTheScreen();
 });

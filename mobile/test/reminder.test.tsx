@@ -4,8 +4,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { declare, startSignedIn, tap } from './app';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
-
 // Notifications go by the phone's clock, and the test server's stands still.
 const serverAhead = () => Date.parse('2027-01-06T12:00:00Z') - Date.now();
 

@@ -87,6 +87,8 @@ export async function openSqlite(file: string): Promise<Store> {
   // Savepoint journals are never needed after a crash.
   writer.pragma('temp_store = MEMORY');
   await migrate(new Kysely({ dialect: new SqliteDialect({ database: writer }) }));
+  // Gives the planner statistics for any table that has grown.
+  writer.pragma('optimize = 0x10002');
 
   const reader = file === IN_MEMORY ? writer : new Database(file, { readonly: true });
   const wakeUps = new EventEmitter().setMaxListeners(0);

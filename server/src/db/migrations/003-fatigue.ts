@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { index, mention, owner, primary, required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -45,8 +45,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('closedAt', 'bigint')
     .addColumn('closedBy', 'text', mention)
     .execute();
-  await index(db, 'followUps', 'userId');
+  await index(db, 'followUps', 'userId', 'kind', 'openedAt');
   await index(db, 'followUps', 'openedAt', 'id');
   await index(db, 'followUps', 'status', 'openedAt', 'id');
-  await index(db, 'followUps', 'kind', 'openedAt', 'acknowledgedAt', 'userId');
+  // Already in order of waiting time, so the median needs no sort.
+  await db.schema
+    .createIndex('followUps_wait')
+    .on('followUps')
+    .expression(sql`("acknowledgedAt" - "openedAt"), kind, "openedAt", "acknowledgedAt"`)
+    .execute();
 }

@@ -57,10 +57,11 @@ async function repeatedHigh(db: Db, highs: HighResults): Promise<FatigueOverview
 }
 
 async function medianSecondsToAcknowledge(db: Db, highs: HighResults): Promise<number | null> {
-  const acknowledged = highs.where('acknowledgedAt', 'is not', null);
+  const wait = sql<number>`("acknowledgedAt" - "openedAt")`;
+  const acknowledged = highs.where(wait, 'is not', null);
   const { count } = found(await db.first(acknowledged.select((eb) => eb.fn.countAll<number>().as('count'))));
   if (count === 0) return null;
-  const waits = acknowledged.select(sql<number>`"acknowledgedAt" - "openedAt"`.as('wait')).orderBy('wait');
+  const waits = acknowledged.select(wait.as('wait')).orderBy('wait');
   const middle = await db.all(waits.offset(Math.ceil(count / 2) - 1).limit(2 - (count % 2)));
   return middle.reduce((sum, { wait }) => sum + wait, 0) / middle.length / SECOND;
 }

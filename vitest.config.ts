@@ -1,5 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['{domain,server}/**/*.test.ts'], testTimeout: 30_000, hookTimeout: 30_000 },
+  test: {
+    include: ['{domain,server}/**/*.test.ts', 'mobile/**/*.node.test.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+  },
 });

@@ -21,6 +21,8 @@ test('a wrong code can be corrected, and an inactive account is told to contact 
 test('tabs follow the roles, and a 403 takes the screen away', async ({ site }) => {
   const { page, id } = await site.signedIn({ roles: ['employee', 'guard'] });
   await expect(page.getByRole('tab')).toHaveText([/Home/, /Credential/, /Guard/, /Profile/]);
+  // The last call of starting up, which would otherwise meet the 403 first.
+  await page.waitForFunction(() => localStorage.getItem('secret.codes'));
   await site.services.store.write((db) =>
     db.run(query.updateTable('users').set({ isEmployee: 0 }).where('id', '=', id)),
   );
@@ -35,7 +37,7 @@ test('a reload keeps the sign-in and the screen; a 401 returns to sign-in', asyn
   await page.reload();
   await expect(shown(page, 'No activity yet')).toBeVisible();
   site.travelTo('2027-03-01T12:00:00Z');
-  await tap(page, 'Back');
+  await page.reload();
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
 });
 

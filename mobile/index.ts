@@ -3,5 +3,7 @@ import { registerRootComponent } from 'expo';
 import RootLayout from './app/_layout';
 import './global.css';
 import './locales';
+import { keepAppOnDevice } from './services/app-shell';
 
 registerRootComponent(RootLayout);
+keepAppOnDevice();

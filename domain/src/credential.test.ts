@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { judgedAt, readCode, tokenTiming, writeCode } from './credential';
+import { readCode, tokenTiming, writeCode } from './credential';
 
 const bytes = (length: number) => fc.uint8Array({ minLength: length, maxLength: length });
 
@@ -13,13 +13,13 @@ test.each([
   expect(tokenTiming(1_000_000, 1_000_000 + elapsed)).toBe(timing);
 });
 
-test('a read counts at most 5 seconds back, and never ahead', () => {
-  expect([
-    judgedAt(60_000),
-    judgedAt(60_000, 57_000),
-    judgedAt(60_000, 1000),
-    judgedAt(60_000, 99_000),
-  ]).toEqual([60_000, 57_000, 55_000, 60_000]);
+test.each([
+  ['read in time and 3 s on its way', 32_000, 29_000, 'good'],
+  ['said to be read more than 5 s ago', 35_000, 1000, 'stale'],
+  ['read by a phone whose clock is fast', 29_000, 99_000, 'good'],
+  ['fresh, and read by a phone whose clock is slow', 0, -99_000, 'good'],
+])('a token %s', (_, receivedAt, readAt, timing) => {
+  expect(tokenTiming(0, receivedAt, readAt)).toBe(timing);
 });
 
 test('a code reads back as written', () => {

@@ -71,14 +71,18 @@ export function readCode(text: string): { claim: Claim; proof: Uint8Array } | nu
   return { claim, proof: bytes.subarray(CLAIM_BYTES) };
 }
 
-export function tokenTiming(startsAt: number, at: number): 'early' | 'good' | 'stale' {
-  if (at < startsAt - CLOCK_ERROR) return 'early';
-  return at < startsAt + TOKEN_LIFE ? 'good' : 'stale';
-}
-
-/** A token is judged when the camera read it, but a guard's phone cannot reach further back than a slow link would. */
-export function judgedAt(receivedAt: number, readAt: number = receivedAt): number {
-  return Math.min(receivedAt, Math.max(readAt, receivedAt - LONGEST_TRANSIT));
+/**
+ * A token that was current when the camera read it survives a slow link, but a guard's phone cannot
+ * reach further back than that. Its clock has no say in "early", or a slow one would refuse fresh codes.
+ */
+export function tokenTiming(
+  startsAt: number,
+  receivedAt: number,
+  readAt = receivedAt,
+): 'early' | 'good' | 'stale' {
+  if (receivedAt < startsAt - CLOCK_ERROR) return 'early';
+  const judgedAt = Math.min(receivedAt, Math.max(readAt, receivedAt - LONGEST_TRANSIT));
+  return judgedAt < startsAt + TOKEN_LIFE ? 'good' : 'stale';
 }
 
 export const credentialTokenSchema = z.object({ token: z.string(), issuedAt: instant, expiresAt: instant });

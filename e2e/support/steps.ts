@@ -37,7 +37,12 @@ export async function declare(page: Page, yesTo?: RegExp) {
 
 /** The worker's own screen, as a camera would see it. */
 export async function photographCredential(page: Page) {
+  const live = page.waitForResponse(/credential\/token/);
   await openTab(page, 'Credential');
+  // The stored code shows first, and may have only a moment left.
+  await live;
+  await shown(page, /New code in (30|2\d) s/).waitFor();
+  await page.waitForTimeout(100);
   return qrCode(page).screenshot();
 }
 

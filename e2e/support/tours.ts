@@ -1,5 +1,16 @@
 import type { Page } from '@playwright/test';
-import { answerDeclaration, answerFatigue, enterNumber, heading, openTab, qrCode, shown, tap } from './steps';
+import {
+  answerDeclaration,
+  answerFatigue,
+  assess,
+  declare,
+  enterNumber,
+  heading,
+  openTab,
+  qrCode,
+  shown,
+  tap,
+} from './steps';
 
 /** A walk through the demo site that stops at each screen. */
 type Tour = (page: Page, stop: (name: string) => Promise<void>) => Promise<void>;
@@ -63,6 +74,28 @@ export const tours: Record<string, Tour> = {
     await tap(page, 'Submit');
     await heading(page, 'Referred').waitFor();
     await stop('referred');
+  },
+
+  async workerWithoutSignal(page, stop) {
+    const stored = page.waitForResponse(/offline-batch/);
+    await signIn(page, 'priya');
+    await stored;
+    await page.waitForTimeout(1000);
+    await page.context().setOffline(true);
+    await declare(page);
+    await stop('declaration-unsent');
+    await tap(page, 'Show my credential');
+    await stop('credential-offline');
+    await openTab(page, 'Home');
+    await tap(page, 'Back');
+    await assess(page, [4, 4, 3, 3, 2]);
+    await stop('fatigue-unsent');
+    await tap(page, 'Done');
+    await stop('fatigue-offline');
+    await tap(page, 'Back');
+    await stop('home-offline');
+    await tap(page, /waiting to be sent/);
+    await stop('outbox');
   },
 
   async guard(page, stop) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/hooks/api/use-write';
 import { useAccount } from '@/hooks/auth/use-account';
 import { saveCsv } from '@/services/download';
+import { NOT_SAVED } from '@/services/http';
 import type { Address } from '@/store/api';
 import { Button } from './ui/button';
 import { FailureCallout } from './ui/callout';
@@ -17,7 +18,7 @@ export function ExportButton({ name, ...address }: Address & { name: string }): 
     // Reading the reply as text dropped the byte-order mark, by which spreadsheets know UTF-8.
     return saveCsv(`${name}.csv`, reply.data.replace(/^\uFEFF?/, '\uFEFF')).then(
       () => reply,
-      () => ({ error: { status: 0, code: 'not_saved' } }),
+      () => ({ error: NOT_SAVED }),
     );
   });
   return (

@@ -30,6 +30,7 @@ export const screens = {
   Settings: ['AdminTab', 'admin/settings'],
   Audit: ['AdminTab', 'admin/audit'],
   Profile: ['ProfileTab', 'profile'],
+  Outbox: [null, 'outbox'],
   Notices: [null, 'notices'],
 } as const satisfies Record<string, readonly [TabName | null, string]>;
 export type ScreenName = keyof typeof screens;

@@ -2,10 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type AppStore } from '@/store';
 import { keepSaved, type Snapshot } from '@/store/persistence';
 import { connectionChanged, dataChanged } from '@/store/slices/connection';
+import { batchStored } from '@/store/slices/credential';
 import { queueChanged, writeDelivered } from '@/store/slices/outbox';
 import { alerts } from './alerts';
 import { watchConnection } from './connection-watch';
 import { createSend, type Failure, type Send } from './http';
+import { forgetBatch, keepToppedUp, readBatch } from './offline-codes';
 import { LocalPush, type PushService } from './push';
 import { ServerClock } from './server-clock';
 import { forgetSignIn, type SignInRecord } from './sign-in-record';
@@ -41,6 +43,7 @@ async function readQueue(vault: Vault): Promise<QueuedWrite[]> {
 export async function wipeAccount({ userId }: SignInRecord): Promise<void> {
   await forgetSignIn();
   alerts.schedule([]).catch(() => {});
+  await forgetBatch();
   await (await Vault.open(userId)).wipe(isQueued);
 }
 
@@ -52,13 +55,18 @@ export async function openAccount(
 ): Promise<Account | null> {
   const vault = await Vault.open(record.userId);
   if (fresh) await vault.write(SNAPSHOT, fresh);
-  const [snapshot, writes] = await Promise.all([fresh ?? vault.read<Snapshot>(SNAPSHOT), readQueue(vault)]);
+  const [snapshot, writes, batch] = await Promise.all([
+    fresh ?? vault.read<Snapshot>(SNAPSHOT),
+    readQueue(vault),
+    fresh ? null : readBatch(record.userId),
+  ]);
   if (!snapshot) return null;
 
   let stopped = false;
   const clock = new ServerClock(snapshot.clockOffset);
   const send = createSend({ clock, token: record.token, onReply: (failure) => stopped || heard(failure) });
   const store = createStore(send, snapshot);
+  store.dispatch(batchStored(batch));
   const saver = keepSaved(store, clock, (next) => vault.write(SNAPSHOT, next));
   const queue = new WriteQueue(
     {
@@ -79,7 +87,8 @@ export async function openAccount(
     writes,
   );
   const push = new LocalPush(send, store);
-  const connection = watchConnection(store, send, queue.drain);
+  const codes = keepToppedUp(store, send, clock);
+  const connection = watchConnection(store, send, { onBack: queue.drain, onProfile: codes.topUp });
 
   function heard(failure: Failure | null): void {
     store.dispatch(connectionChanged(failure?.status !== 0));
@@ -99,7 +108,7 @@ export async function openAccount(
       queue.stop();
       push.stop();
       connection.stop();
-      await saver.stop();
+      await Promise.all([codes.stop(), saver.stop()]);
     },
   };
 }

@@ -22,17 +22,21 @@ export async function loadProfile(send: Send): Promise<Reply<Profile>> {
 export function watchConnection(
   store: AppStore,
   send: Send,
-  sendWaiting: () => void,
+  { onBack, onProfile }: { onBack(): void; onProfile(): void },
 ): { refreshProfile(): void; stop(): void } {
   let probing = false;
   let { online } = store.getState().connection;
 
   function refreshProfile(): void {
-    void loadProfile(send).then(({ data }) => data && store.dispatch(profileLoaded(data)));
+    void loadProfile(send).then(({ data }) => {
+      if (!data) return;
+      store.dispatch(profileLoaded(data));
+      onProfile();
+    });
   }
 
   function catchUp(): void {
-    sendWaiting();
+    onBack();
     refreshProfile();
     store.dispatch(dataChanged());
     void settleSignOuts();

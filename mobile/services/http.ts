@@ -17,7 +17,9 @@ export type Reply<Data> = { data: Data; error?: undefined } | { data?: undefined
 /** Never throws. */
 export type Send = <Data>(request: AxiosRequestConfig) => Promise<Reply<Data>>;
 
-export const NO_CONNECTION: Failure = { status: 0, code: 'no_connection' };
+const NO_CONNECTION: Failure = { status: 0, code: 'no_connection' };
+/** The device's own storage failed. */
+export const NOT_SAVED: Failure = { status: 0, code: 'not_saved' };
 
 interface Options {
   clock: ServerClock;

@@ -1,8 +1,7 @@
 import { SECOND } from '@workplace/domain/site-time';
 import type { Failure, Reply, Send } from './http';
 
-export type WriteKind =
-  'declaration' | 'fatigue' | 'survey' | 'vehicle' | 'vehicleRemoval' | 'ticket' | 'deletion';
+export type WriteKind = 'declaration' | 'fatigue';
 
 export interface WriteRequest {
   kind: WriteKind;

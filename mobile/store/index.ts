@@ -4,11 +4,12 @@ import type { Send } from '@/services/http';
 import { api } from './api';
 import type { Snapshot } from './persistence';
 import { connectionSlice } from './slices/connection';
+import { credentialSlice } from './slices/credential';
 import { deviceSlice } from './slices/device';
 import { outboxSlice } from './slices/outbox';
 import { sessionSlice } from './slices/session';
 
-const reducer = combineSlices(api, connectionSlice, deviceSlice, outboxSlice, sessionSlice);
+const reducer = combineSlices(api, connectionSlice, credentialSlice, deviceSlice, outboxSlice, sessionSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppStore = EnhancedStore<AppState>;

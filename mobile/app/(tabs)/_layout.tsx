@@ -17,6 +17,7 @@ import CredentialLayout from './credential/_layout';
 import GuardLayout from './guard/_layout';
 import HomeLayout from './home/_layout';
 import NoticesScreen from './notices';
+import OutboxScreen from './outbox';
 import ProfileLayout from './profile/_layout';
 
 // Off by default on the web, where a keyboard could then reach the tabs that are out of view.
@@ -77,6 +78,7 @@ export default function TabsLayout(): ReactElement {
         <Root.Screen name="Tabs" component={Tabs} />
         <Root.Group screenLayout={clearOfHomeBar}>
           <Root.Screen name="Notices" component={NoticesScreen} />
+          <Root.Screen name="Outbox" component={OutboxScreen} />
         </Root.Group>
       </Root.Navigator>
     </NavigationContainer>

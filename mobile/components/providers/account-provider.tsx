@@ -2,7 +2,7 @@ import { createContext, useEffect, useMemo, useRef, useState, type ReactElement 
 import { Provider } from 'react-redux';
 import { openAccount, wipeAccount, type Account } from '@/services/account';
 import { loadProfile } from '@/services/connection-watch';
-import { createSend, type Failure } from '@/services/http';
+import { createSend, NOT_SAVED, type Failure } from '@/services/http';
 import { ServerClock } from '@/services/server-clock';
 import { oweSignOut, readSignIn, saveSignIn, settleSignOuts } from '@/services/sign-in-record';
 
@@ -79,7 +79,7 @@ export function AccountProvider({ signedIn, signedOut: SignedOut }: Props): Reac
       await saveSignIn(record);
       enter(await openAccount(record, leave, { session, clockOffset: clock.offset }));
     } catch {
-      return { status: 0, code: 'not_saved' };
+      return NOT_SAVED;
     }
   }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Page } from '@workplace/domain/fields';
-import { SECOND } from '@workplace/domain/site-time';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
+import { useIsSlow } from '@/hooks/use-is-slow';
 import type { Failure } from '@/services/http';
 import { useAppSelector } from '@/store';
 import { api, type Address } from '@/store/api';
@@ -24,21 +24,6 @@ interface QueryState {
   error?: unknown;
   isFetching: boolean;
   refetch(): Promise<unknown>;
-}
-
-const SLOW = 3 * SECOND;
-
-function useIsSlow(waiting: boolean): boolean {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setTimeout(() => setSlow(true), SLOW);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [waiting]);
-  return slow;
 }
 
 /** Reads again behind the cache each time the screen comes into view, and while in view after any change. */

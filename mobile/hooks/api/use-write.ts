@@ -2,7 +2,7 @@ import { SECOND } from '@workplace/domain/site-time';
 import type { AxiosRequestConfig } from 'axios';
 import { useRef, useState } from 'react';
 import { useAccount } from '@/hooks/auth/use-account';
-import type { Failure, Reply } from '@/services/http';
+import { NOT_SAVED, type Failure, type Reply } from '@/services/http';
 import type { WriteRequest } from '@/services/write-queue';
 import { dataChanged } from '@/store/slices/connection';
 
@@ -49,7 +49,7 @@ export function useQueuedWrite(): Write<WriteRequest, { key: string; sent: boole
   const { queue, store } = useAccount();
   return useWrite(async (request: WriteRequest) => {
     const write = await queue.add(request).catch(() => null);
-    if (!write) return { error: { status: 0, code: 'not_saved' } };
+    if (!write) return { error: NOT_SAVED };
     const reply = store.getState().connection.online ? await queue.answerTo(write.key, PATIENCE) : null;
     if (!reply?.error) return { data: { key: write.key, sent: reply !== null } };
     // The form is still open and holds what was typed.

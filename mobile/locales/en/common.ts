@@ -65,6 +65,7 @@ export const common = {
   problems: {
     ...problemMessages,
     no_connection: 'The server cannot be reached. Check your connection and try again.',
+    still_waiting: 'The server has not taken it yet. The app keeps trying.',
     needs_connection: 'Needs connection',
     not_saved: 'This could not be saved on the phone. Free some storage and try again.',
   },

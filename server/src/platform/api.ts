@@ -153,6 +153,16 @@ export class Api {
     );
   }
 
+  /** A POST that stores nothing. It needs no transaction, and its answer may hold secrets that must not be kept for a repeat. */
+  compute<Answer>(
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Spec<never, never, Answer>,
+    handle: (call: ReadCall) => NoInfer<Answer>,
+  ): void {
+    this.add('POST', url, access, spec, async (request) => serialise(spec, handle(this.readCall(request))));
+  }
+
   /** A GET that answers with a file. */
   file<Query>(
     url: string,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OutboxLink } from '@/components/outbox-link';
 import { HubPanel } from '@/components/ui/hub-panel';
 import { LaunchTile } from '@/components/ui/launch-tile';
 import { ReadState } from '@/components/ui/read-state';
@@ -31,6 +32,7 @@ export default function HomeScreen(): ReactElement {
       hero={<StatusBanner readiness={useReadiness(declarations)} />}
     >
       {Boolean(read.failure?.status) && <ReadState read={read} />}
+      <OutboxLink />
       <View className="flex-row flex-wrap gap-2.5">
         <LaunchTile
           shade="bg-tile-deep"

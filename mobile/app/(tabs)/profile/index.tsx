@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoticesOff } from '@/components/notices-off';
+import { OutboxLink } from '@/components/outbox-link';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { FactRows } from '@/components/ui/facts';
@@ -33,6 +34,7 @@ export default function ProfileScreen(): ReactElement {
           ]}
         />
       </Card>
+      <OutboxLink />
       <NoticesOff />
       <SignOutCard />
     </Screen>

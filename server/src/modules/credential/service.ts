@@ -9,7 +9,9 @@ import {
   type Claim,
   type CredentialToken,
 } from '@workplace/domain/credential';
-import { iso } from '@workplace/domain/site-time';
+import type { OfflineBatch } from '@workplace/domain/offline-batch';
+import { openSeal, type CarriedDeclaration } from '@workplace/domain/sealed-code';
+import { HOUR, iso } from '@workplace/domain/site-time';
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Caller } from '../../platform/call';
 import type { Site } from '../site/service';
@@ -35,19 +37,42 @@ export function issueToken(site: Site, caller: Bearer, wanted = caller.now): Cre
   };
 }
 
+export function issueOfflineBatch(site: Site, caller: Caller): OfflineBatch {
+  const { session, salt, startsAt } = newClaim(caller, caller.now);
+  const slots = (caller.settings.credentialOfflineHours * HOUR) / TOKEN_LIFE;
+  const signatures = Array.from({ length: slots }, (_, slot) =>
+    signatureOf(site, { session, salt, startsAt: startsAt + slot * TOKEN_LIFE }),
+  );
+  const text = (bytes: Uint8Array): string => Buffer.from(bytes).toString('base64url');
+  return {
+    startsAt: iso(startsAt),
+    expiresAt: iso(startsAt + slots * TOKEN_LIFE),
+    session: text(session),
+    salt: text(salt),
+    signatures: text(Buffer.concat(signatures)),
+    sealKey: text(site.sign('seal', session)),
+  };
+}
+
 export interface GenuineCode {
   sessionId: string;
   startsAt: number;
   nonce: string;
+  carried?: CarriedDeclaration;
 }
 
 /** Null unless this site signed the code. */
 export function verifyCode(site: Site, text: string): GenuineCode | null {
   const code = readCode(text);
-  if (code?.proof.length !== SIGNATURE_BYTES) return null;
+  if (!code) return null;
   const { claim, proof } = code;
-  if (!timingSafeEqual(proof, signatureOf(site, claim))) return null;
+  const opened =
+    proof.length === SIGNATURE_BYTES
+      ? { signature: proof, carried: undefined }
+      : openSeal(claim, proof, site.sign('seal', claim.session));
+  if (!opened || !timingSafeEqual(opened.signature, signatureOf(site, claim))) return null;
   return {
+    carried: opened.carried,
     sessionId: Buffer.from(claim.session).toString('hex'),
     startsAt: claim.startsAt,
     nonce: `${claim.startsAt}.${Buffer.from(claim.salt).toString('base64url')}`,

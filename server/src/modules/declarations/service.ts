@@ -7,8 +7,8 @@ import {
   type Declaration,
   type DeclarationContent,
 } from '@workplace/domain/declaration';
-import { iso } from '@workplace/domain/site-time';
-import { insertRow } from '../../db/query';
+import { addDays, iso } from '@workplace/domain/site-time';
+import { insertRow, query } from '../../db/query';
 import type { Tables } from '../../db/schema';
 import type { Db } from '../../db/store';
 import type { WriteCall } from '../../platform/call';
@@ -41,12 +41,25 @@ export interface NewFiling extends DeclarationContent {
   filingKey: string | null;
 }
 
+/** A declaration that came first in a QR code gets its note when the phone's queue drains. */
+async function withNote(db: Db, row: Row, note: string): Promise<Row> {
+  if (row.note || !note) return row;
+  await db.run(query.updateTable('declarations').set({ note }).where('id', '=', row.id));
+  return { ...row, note };
+}
+
+/** Refuses before it writes anything. */
 export async function fileDeclaration(call: WriteCall, filing: NewFiling): Promise<Declaration> {
   const { db } = call;
   const { userId, answers, note, completedAt, filingKey } = filing;
   const date = filingDate(call, completedAt);
   lockPerson(db, userId);
-  const earlier = (await db.all(filingsSince({ userId, date }))).filter((each) => each.date === date);
+  // From the day before: near midnight, a filing's two ways of arriving may date it differently.
+  const recent = await db.all(filingsSince({ userId, date: addDays(date, -1) }));
+  const twin = recent.find((each) => filingKey !== null && each.filingKey === filingKey);
+  if (twin) return toDeclaration(await withNote(db, twin, note), recent);
+
+  const earlier = recent.filter((each) => each.date === date);
   if (standingFiling(earlier)?.outcome === 'referred') throw new Refusal(409, 'already_referred');
 
   const row: Row = {

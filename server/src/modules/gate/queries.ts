@@ -13,7 +13,7 @@ export const holderBySession = prepared((args: { sessionId: string }) =>
   query
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...holderColumns, 'sessions.expiresAt'])
+    .select([...holderColumns, 'users.isEmployee', 'sessions.expiresAt'])
     .where('sessions.id', '=', args.sessionId),
 );
 

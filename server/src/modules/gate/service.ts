@@ -1,4 +1,4 @@
-import { judgedAt, tokenTiming } from '@workplace/domain/credential';
+import { tokenTiming } from '@workplace/domain/credential';
 import { standingFiling } from '@workplace/domain/declaration';
 import {
   personDenial,
@@ -7,12 +7,14 @@ import {
   type Direction,
   type ScanInput,
 } from '@workplace/domain/gate';
+import type { CarriedDeclaration } from '@workplace/domain/sealed-code';
 import { insertRow, unlessTaken } from '../../db/query';
 import { flag } from '../../db/schema';
 import type { WriteCall } from '../../platform/call';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { verifyCode } from '../credential/service';
+import { fileDeclaration } from '../declarations/service';
 import { employeeKeyOf, type PersonFields, type UserRow } from '../people/rows';
 import { lockPerson } from '../people/service';
 import type { Site } from '../site/service';
@@ -49,13 +51,35 @@ async function judgeNumber(call: WriteCall, employeeNo: string): Promise<Judgeme
   return { holder, cause: await judgeHolder(call, holder) };
 }
 
+/** By the ordinary rules. One that they refuse leaves the verdict to what already stands. */
+async function fileCarried(
+  call: WriteCall,
+  userId: string,
+  { answers, completedAt, key }: CarriedDeclaration,
+): Promise<void> {
+  try {
+    await fileDeclaration(call, {
+      userId,
+      answers,
+      note: '',
+      completedAt: Math.min(completedAt, call.now),
+      filingKey: key,
+    });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
+
 async function judgeCode(site: Site, call: WriteCall, { token = '', readAt }: ScanInput): Promise<Judgement> {
   const code = verifyCode(site, token);
   if (!code) return { cause: 'not_ours' };
   const holder = await call.db.first(holderBySession({ sessionId: code.sessionId }));
   if (!holder || holder.expiresAt <= call.now) return { holder, cause: 'signed_out' };
+  // Also from a code that has run out: a report of illness should not wait for a better scan.
+  if (code.carried && holder.active && holder.isEmployee)
+    await fileCarried(call, holder.userId, code.carried);
 
-  const timing = tokenTiming(code.startsAt, judgedAt(call.now, readAt ? Date.parse(readAt) : undefined));
+  const timing = tokenTiming(code.startsAt, call.now, readAt ? Date.parse(readAt) : undefined);
   if (timing !== 'good') return { holder, cause: timing };
   return { holder, cause: await judgeHolder(call, holder), nonce: code.nonce };
 }

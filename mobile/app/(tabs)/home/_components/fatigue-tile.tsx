@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelLooks } from '@/components/fatigue/levels';
 import { LaunchTile } from '@/components/ui/launch-tile';
@@ -10,6 +10,8 @@ export function FatigueTile(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const today = useToday();
+  // Fetched ahead, while there may still be signal.
+  useEffect(() => void import('../../fatigue/_components/history-chart').catch(() => {}), []);
   const level = useFatigue().results.find(({ date }) => date === today)?.level;
   return (
     <LaunchTile

@@ -29,11 +29,11 @@ export interface Token {
   signature: Uint8Array;
 }
 
-export function timeToBytes(at: number): number[] {
-  return Array.from(
-    { length: TIME_BYTES },
-    (_, index) => Math.floor(at / 256 ** (TIME_BYTES - 1 - index)) % 256,
-  );
+export function timeToBytes(at: number): Uint8Array {
+  const bytes = new Uint8Array(TIME_BYTES);
+  for (let index = TIME_BYTES - 1, rest = at; index >= 0; index--, rest = Math.floor(rest / 256))
+    bytes[index] = rest % 256;
+  return bytes;
 }
 
 export function timeFromBytes(bytes: Uint8Array): number {

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { migrate } from './migrate';
-import { dbOver, type Db, type Store, type Transaction } from './store';
+import { dbOver, type Db, type Execute, type Store, type Transaction } from './store';
 
 export const IN_MEMORY = ':memory:';
 
@@ -12,14 +12,35 @@ interface Job {
   reject: (error: unknown) => void;
 }
 
-function dbOn(connection: Database.Database): Db {
-  const kept = new Map<string, Database.Statement>();
-  return dbOver(async ({ sql, parameters, name }) => {
-    const statement = (name && kept.get(name)) || connection.prepare(sql.replace(/\$\d+/g, '?'));
-    if (name) kept.set(name, statement);
-    if (!statement.reader) return { rows: [], changed: statement.run(parameters).changes };
-    const rows = statement.all(parameters);
+type Run = (parameters: readonly unknown[]) => Awaited<ReturnType<Execute>>;
+
+function prepare(connection: Database.Database, sql: string): Run {
+  const statement = connection.prepare<unknown[], unknown[]>(sql.replace(/\$\d+/g, '?'));
+  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
+
+  // Copying one blank row is quicker than having the driver build each object.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
+  function toRow(values: unknown[]): object {
+    const row = { ...blank };
+    names.forEach((name, position) => (row[name] = values[position]));
+    return row;
+  }
+  return (parameters) => {
+    const rows = statement.all(parameters).map(toRow);
     return { rows, changed: rows.length };
+  };
+}
+
+function dbOn(connection: Database.Database): Db {
+  const kept = new Map<string, Run>();
+  return dbOver(async ({ sql, parameters, name }) => {
+    const run = (name && kept.get(name)) || prepare(connection, sql);
+    if (name) kept.set(name, run);
+    return run(parameters);
   });
 }
 

@@ -15,7 +15,23 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('completedAt', 'bigint', required)
     .addColumn('filingKey', 'text')
     .execute();
-  await index(db, 'fatigueResults', 'userId', 'completedAt', 'id');
+  // Holds every column, so that a person's history lies on a page or two and not on one a day.
+  await db.schema
+    .createIndex('fatigueResults_history')
+    .on('fatigueResults')
+    .columns([
+      'userId',
+      'completedAt',
+      'id',
+      'date',
+      'answers',
+      'score',
+      'level',
+      'fatigueModerateMin',
+      'fatigueHighMin',
+      'filingKey',
+    ])
+    .execute();
   await index(db, 'fatigueResults', 'completedAt', 'id');
 
   await db.schema

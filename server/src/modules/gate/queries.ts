@@ -1,3 +1,4 @@
+import type { Direction } from '@workplace/domain/gate';
 import { prepared, query } from '../../db/query';
 import { personColumns } from '../people/rows';
 
@@ -50,7 +51,7 @@ export const ownEvent = prepared((args: { id: string; guardId: string }) =>
   eventsWithPeople.where('accessEvents.id', '=', args.id).where('guardId', '=', args.guardId),
 );
 
-export const confirmEvent = prepared((args: { id: string; direction: 'entry' | 'exit' }) =>
+export const confirmEvent = prepared((args: { id: string; direction: Direction }) =>
   query
     .updateTable('accessEvents')
     .set({ direction: args.direction, confirmed: 1 })

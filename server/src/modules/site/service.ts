@@ -1,5 +1,7 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { defaultSettings, type Settings } from '@workplace/domain/settings';
-import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { insertRow, query, unlessTaken } from '../../db/query';
 import type { Db, Store, Transaction } from '../../db/store';
 import { found } from '../../platform/errors';
@@ -27,10 +29,15 @@ export async function changeSettings(
 export class Site {
   private known: { version: number; settings: Settings } | undefined;
 
+  // Keyed once and cloned for each use: an offline batch takes 1,440 signatures, and Node's HMAC is slow to set up.
+  private readonly keyed: ReturnType<typeof hmac.create>;
+
   private constructor(
     private readonly store: Store,
-    private readonly secret: KeyObject,
-  ) {}
+    secret: Uint8Array,
+  ) {
+    this.keyed = hmac.create(sha256, secret);
+  }
 
   /** `initial` counts only on an empty database, where the secret is made too. */
   static async open(store: Store, initial: Partial<Settings> = {}): Promise<Site> {
@@ -42,7 +49,7 @@ export class Site {
     };
     await store.write((tx) => tx.run(unlessTaken(insertRow('site', fresh))));
     const { secret } = found(await store.read.first(query.selectFrom('site').select('secret')));
-    return new Site(store, createSecretKey(secret, 'hex'));
+    return new Site(store, Buffer.from(secret, 'hex'));
   }
 
   /** Every call learns the stored version with its session, so a change on any server counts at once. */
@@ -53,6 +60,12 @@ export class Site {
 
   /** HMAC-SHA256 under the site's secret. `purpose` keeps one use from standing in for another. */
   sign(purpose: 'token' | 'seal' | 'address' | 'code', data: Uint8Array | string): Buffer {
-    return createHmac('sha256', this.secret).update(`${purpose}:`).update(data).digest();
+    const digest = Buffer.allocUnsafe(sha256.outputLen);
+    this.keyed
+      .clone()
+      .update(Buffer.from(`${purpose}:`))
+      .update(typeof data === 'string' ? Buffer.from(data) : data)
+      .digestInto(digest);
+    return digest;
   }
 }

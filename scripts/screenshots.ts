@@ -9,15 +9,7 @@ import { createDemo } from '../server/src/demo/server';
 import { findChromium, quietBrowser } from './chromium';
 import { repository } from './expo';
 
-const inDocs = [
-  'home',
-  'credential',
-  'declaration-form',
-  'referred',
-  'fatigue',
-  'fatigue-high',
-  'verdict-allowed',
-];
+const inDocs = ['home', 'credential', 'declaration-form', 'fatigue', 'verdict-allowed'];
 
 const { values: options } = parseArgs({
   options: {

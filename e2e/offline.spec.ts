@@ -159,7 +159,8 @@ test('three writes, the first reply lost, the sign-in expired: each is saved onc
   );
   await setSignal(page, true);
   await page.getByLabel('Work e-mail').waitFor();
-  await page.unrouteAll();
+  // Another call may meet the 401 while the handler above is still losing its reply.
+  await page.unrouteAll({ behavior: 'wait' });
   await site.enterCode(page, email);
   const scores = query.selectFrom('fatigueResults').select('score').orderBy('id');
   await expect.poll(() => store.read.all(scores)).toEqual([{ score: 1 }, { score: 2 }, { score: 3 }]);

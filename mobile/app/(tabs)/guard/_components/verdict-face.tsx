@@ -66,19 +66,12 @@ export function VerdictFace({
       ) : null}
       {person && (
         <View className="w-full items-center gap-1 pt-2">
-          <Avatar person={person} size={Math.min(220, height * 0.23)} />
+          <Avatar person={person} size={Math.min(220, Math.max(88, (height - 420) * 0.45))} />
           <Text variant="result" color="text-white" className="max-w-full pt-1 text-center">
             {person.fullName}
           </Text>
           <Text variant="lead" color="text-white" className="max-w-full text-center">
             {t('common.numberAndCompany', { number: person.employeeNo, company: person.company })}
-          </Text>
-        </View>
-      )}
-      {event?.manual && (
-        <View className="rounded-control bg-white px-3 py-2">
-          <Text variant="strong" className="text-center">
-            {t(person?.photoUrl ? 'gate.comparePhoto' : 'gate.noPhoto')}
           </Text>
         </View>
       )}

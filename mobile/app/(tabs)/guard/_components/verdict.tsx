@@ -100,6 +100,14 @@ export function Verdict({
           <VerdictFace look={look} event={stage.name === 'verdict' ? stage.event : undefined} />
         </ScrollView>
         <View className="gap-2.5 p-gutter column">
+          {/* Beside the buttons, where no small screen can scroll it out of view. */}
+          {stage.name === 'verdict' && stage.event.manual && (
+            <View className="rounded-control bg-white px-3 py-2">
+              <Text variant="strong" className="text-center">
+                {t(stage.event.person?.photoUrl ? 'gate.comparePhoto' : 'gate.noPhoto')}
+              </Text>
+            </View>
+          )}
           <ProgressBar onDark label={t('gate.clearsIn')} value={left} of={SECONDS_SHOWN} />
           {confirm.failure && <Callout tone="caution" title={t('gate.notConfirmed')} />}
           {stage.name === 'verdict' && (

@@ -100,3 +100,7 @@ export const fatigueOverviewSchema = z.object({
   medianSecondsToAcknowledge: z.number().nullable(),
 });
 export type FatigueOverview = z.infer<typeof fatigueOverviewSchema>;
+
+export function levelTotal(days: FatigueOverview['days'], level: FatigueLevel): number {
+  return days.reduce((sum, day) => sum + day[level], 0);
+}

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useEffect } from 'react';
 import type { RowProps } from '@/components/ui/list-row';
 import type { ScreenName } from '@/constants/routes';
+import type { Send } from '@/services/http';
 import { useAccount } from './auth/use-account';
 import { useGo } from './use-go';
 
@@ -22,11 +23,15 @@ export function noticeRow({ kind, about, reminder }: Notice): RowProps {
   return { icon, tone, title: t(`notices.kinds.${kind}`), lines: [about, reminder && t('notices.reminder')] };
 }
 
+function markRead(send: Send, subjectId: string): void {
+  void send({ method: 'POST', url: '/notices/read', data: { subjectId } });
+}
+
 export function useOpenNotice(): (notice: Pick<Notice, 'kind' | 'subjectId'>) => void {
   const go = useGo();
   const { send } = useAccount();
   return ({ kind, subjectId }) => {
-    void send({ method: 'POST', url: '/notices/read', data: { subjectId } });
+    markRead(send, subjectId);
     go.to(kinds[kind].opens, subjectId);
   };
 }
@@ -35,6 +40,6 @@ export function useOpenNotice(): (notice: Pick<Notice, 'kind' | 'subjectId'>) =>
 export function useMarkNoticesRead(subjectId: string | undefined): void {
   const { send } = useAccount();
   useEffect(() => {
-    if (subjectId) void send({ method: 'POST', url: '/notices/read', data: { subjectId } });
+    if (subjectId) markRead(send, subjectId);
   }, [send, subjectId]);
 }

@@ -2,7 +2,6 @@ import {
   declarationOutcome,
   fromAnswerList,
   standingFiling,
-  type Answer,
   type Declaration,
   type DeclarationContent,
   type Filing,
@@ -13,6 +12,7 @@ import { siteDate } from '@workplace/domain/site-time';
 import { useSettings, useUser } from '@/hooks/auth/use-account';
 import { useToday } from '@/hooks/use-site-time';
 import type { QueuedWrite } from '@/services/write-queue';
+import { queuedDeclaration } from '@/utils/queued-content';
 import { useOwnRecords } from './use-own-records';
 import { useRead, type Read } from './use-read';
 
@@ -35,7 +35,7 @@ function fromServer({ id, filingKey, date, outcome, submittedAt, answers }: Decl
 }
 
 function fromQueue({ key, completedAt, body }: QueuedWrite, timeZone: string): OwnFiling {
-  const content = fromAnswerList((body as { answers: Answer[] }).answers);
+  const content = queuedDeclaration({ body });
   const date = siteDate(completedAt, timeZone);
   return { key, date, outcome: declarationOutcome(content.answers), completedAt, ...content, sent: false };
 }

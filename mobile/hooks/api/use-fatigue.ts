@@ -8,11 +8,11 @@ import {
 import type { Page } from '@workplace/domain/fields';
 import type { Settings } from '@workplace/domain/settings';
 import { iso, siteDate } from '@workplace/domain/site-time';
-import { useMemo } from 'react';
 import { useSettings } from '@/hooks/auth/use-account';
 import { useToday } from '@/hooks/use-site-time';
 import type { Failure } from '@/services/http';
 import type { QueuedWrite } from '@/services/write-queue';
+import { queuedFatigueAnswers } from '@/utils/queued-content';
 import { useOwnRecords } from './use-own-records';
 import { useRead, type Read } from './use-read';
 
@@ -32,7 +32,7 @@ const fromServer = (result: FatigueResult): OwnResult => ({
 
 /** Scored on the phone, by the server's rule. */
 function fromQueue({ key, body, completedAt, refusal }: QueuedWrite, settings: Settings): OwnResult {
-  const { answers } = body as { answers: number[] };
+  const answers = queuedFatigueAnswers({ body });
   const { fatigueModerateMin, fatigueHighMin, timeZone } = settings;
   const score = fatigueScore(answers);
   const graded = { answers, score, level: fatigueLevel(score, settings), fatigueModerateMin, fatigueHighMin };
@@ -62,12 +62,10 @@ export function useFatigue(): Fatigue {
   const { stored, queued } = useOwnRecords('fatigue', read.data?.items);
   const settings = useSettings();
   const today = useToday();
-  return useMemo(() => {
-    const all = [...stored.map(fromServer), ...queued.map((write) => fromQueue(write, settings))]
-      .reverse()
-      .sort((a, b) => Date.parse(b.submittedAt) - Date.parse(a.submittedAt));
-    const results = all.filter(({ refusal }) => !refusal).slice(0, RESULTS_SHOWN);
-    const leftToday = Math.max(0, ASSESSMENTS_A_DAY - results.filter(({ date }) => date === today).length);
-    return { read, results, refused: all.filter(({ refusal }) => refusal), leftToday };
-  }, [read, stored, queued, settings, today]);
+  const all = [...stored.map(fromServer), ...queued.map((write) => fromQueue(write, settings))]
+    .reverse()
+    .sort((a, b) => Date.parse(b.submittedAt) - Date.parse(a.submittedAt));
+  const results = all.filter(({ refusal }) => !refusal).slice(0, RESULTS_SHOWN);
+  const leftToday = Math.max(0, ASSESSMENTS_A_DAY - results.filter(({ date }) => date === today).length);
+  return { read, results, refused: all.filter(({ refusal }) => refusal), leftToday };
 }

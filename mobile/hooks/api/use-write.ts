@@ -45,13 +45,13 @@ export function useLiveWrite<Data>(): Write<AxiosRequestConfig, Data> {
 const PATIENCE = 3 * SECOND;
 
 /** For forms. Succeeds once the write is safe on the phone, unless the server refuses it while the person waits. */
-export function useQueuedWrite(): Write<WriteRequest, { key: string; sent: boolean }> {
+export function useQueuedWrite(): Write<WriteRequest, { key: string }> {
   const { queue, store } = useAccount();
   return useWrite(async (request: WriteRequest) => {
     const write = await queue.add(request).catch(() => null);
     if (!write) return { error: NOT_SAVED };
     const reply = store.getState().connection.online ? await queue.answerTo(write.key, PATIENCE) : null;
-    if (!reply?.error) return { data: { key: write.key, sent: reply !== null } };
+    if (!reply?.error) return { data: { key: write.key } };
     // The form is still open and holds what was typed.
     await queue.discard(write.key).catch(() => {});
     store.dispatch(dataChanged());

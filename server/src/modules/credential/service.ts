@@ -62,7 +62,7 @@ export interface GenuineCode {
 }
 
 /** Null unless this site signed the code. */
-export function verifyCode(site: Site, text: string): GenuineCode | null {
+export function verifyQrCode(site: Site, text: string): GenuineCode | null {
   const code = readCode(text);
   if (!code) return null;
   const { claim, proof } = code;

@@ -21,7 +21,7 @@ import { filingsSince } from './queries';
 
 type Row = Tables['declarations'];
 
-export function toDeclaration(row: Row, filings: Row[]): Declaration {
+function toDeclaration(row: Row, filings: Row[]): Declaration {
   const { id, userId, date, outcome, filingKey } = row;
   const answers = toAnswerList({ answers: unpackAnswers(row.answerBits), note: row.note });
   const current = standingFiling(filings.filter((each) => each.date === date))?.id === id;

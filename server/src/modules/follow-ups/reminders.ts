@@ -4,7 +4,7 @@ import type { Services } from '../../platform/call';
 import { queueMail } from '../notices/mail-outbox';
 import { push } from '../notices/push';
 import { activeAdminIds } from './queries';
-import { WHERE_TO_LOOK } from './service';
+import { othersAmong, WHERE_TO_LOOK } from './service';
 
 // One transaction must stay short, since the gate's writes wait for it on SQLite.
 const AT_ONCE = 50;
@@ -25,7 +25,7 @@ export async function remindAdmins({ store, clock, site }: Services): Promise<vo
     db.lock('reminders');
     const [items, admins] = [await db.all(overdue), await activeAdminIds(db)];
     for (const { id, kind, userId } of items) {
-      const adminsTold = admins.filter((adminId) => adminId !== userId).length;
+      const adminsTold = othersAmong(admins, userId);
       await db.run(query.updateTable('followUps').set({ lastToldAt: now, adminsTold }).where('id', '=', id));
       // A new reminder takes the place of the last, so that an inbox does not fill with one item.
       await db.run(

@@ -18,6 +18,11 @@ const causes: Record<FollowUpKind, string> = {
 
 export const WHERE_TO_LOOK = 'Open the app, go to Admin, then Follow-ups.\n';
 
+/** Telling an admin of their own result tells nobody. */
+export function othersAmong(admins: string[], userId: string): number {
+  return admins.filter((adminId) => adminId !== userId).length;
+}
+
 type Subject = Pick<Tables['followUps'], 'id' | 'kind' | 'userId' | 'score' | 'completedAt'>;
 
 /** Puts an item in the queue and tells every admin. Gives how many were told, apart from the person concerned. */
@@ -27,7 +32,7 @@ export async function openFollowUp(
 ): Promise<number> {
   const { db, now, settings } = call;
   const admins = await activeAdminIds(db);
-  const adminsTold = admins.filter((adminId) => adminId !== userId).length;
+  const adminsTold = othersAmong(admins, userId);
   const untouched = {
     status: 'open',
     acknowledgedAt: null,

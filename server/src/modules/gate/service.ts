@@ -13,7 +13,7 @@ import { flag } from '../../db/schema';
 import type { WriteCall } from '../../platform/call';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { verifyCode } from '../credential/service';
+import { verifyQrCode } from '../credential/service';
 import { fileDeclaration } from '../declarations/service';
 import { employeeKeyOf, type PersonFields, type UserRow } from '../people/rows';
 import { lockPerson } from '../people/service';
@@ -71,7 +71,7 @@ async function fileCarried(
 }
 
 async function judgeCode(site: Site, call: WriteCall, { token = '', readAt }: ScanInput): Promise<Judgement> {
-  const code = verifyCode(site, token);
+  const code = verifyQrCode(site, token);
   if (!code) return { cause: 'not_ours' };
   const holder = await call.db.first(holderBySession({ sessionId: code.sessionId }));
   if (!holder || holder.expiresAt <= call.now) return { holder, cause: 'signed_out' };

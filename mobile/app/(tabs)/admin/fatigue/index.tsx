@@ -1,4 +1,4 @@
-import { fatigueLevels, type FatigueOverview } from '@workplace/domain/fatigue';
+import { fatigueLevels, levelTotal, type FatigueOverview } from '@workplace/domain/fatigue';
 import { SECOND } from '@workplace/domain/site-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +20,7 @@ function Overview({
   overview: FatigueOverview;
 }): ReactElement {
   const { t } = useTranslation();
-  const totals = fatigueLevels.map((level): Fact => [
-    t(`status.${level}`),
-    String(days.reduce((sum, day) => sum + day[level], 0)),
-  ]);
+  const totals = fatigueLevels.map((level): Fact => [t(`status.${level}`), String(levelTotal(days, level))]);
   return (
     <>
       <Card caption={t('fatigueAdmin.totals')}>

@@ -1,21 +1,22 @@
-import { declarationOutcome, fromAnswerList, type Answer } from '@workplace/domain/declaration';
+import { declarationOutcome } from '@workplace/domain/declaration';
 import { declarationFacts } from '@/components/declaration-facts';
 import { answerFacts } from '@/components/fatigue/levels';
 import type { Fact } from '@/components/ui/facts';
 import type { QueuedWrite } from '@/services/write-queue';
+import { queuedDeclaration, queuedFatigueAnswers } from '@/utils/queued-content';
 
 /** What the person entered, so that nothing refused is lost to them. */
 export function writeFacts({ kind, body }: QueuedWrite): Fact[] {
   switch (kind) {
     case 'declaration':
-      return declarationFacts(fromAnswerList((body as { answers: Answer[] }).answers));
+      return declarationFacts(queuedDeclaration({ body }));
     case 'fatigue':
-      return answerFacts((body as { answers: number[] }).answers);
+      return answerFacts(queuedFatigueAnswers({ body }));
   }
 }
 
 /** Discarding a waiting referral would be a way to override it. */
 export function mayDiscard({ kind, body, refusal }: QueuedWrite): boolean {
   if (refusal || kind !== 'declaration') return true;
-  return declarationOutcome(fromAnswerList((body as { answers: Answer[] }).answers).answers) === 'cleared';
+  return declarationOutcome(queuedDeclaration({ body }).answers) === 'cleared';
 }

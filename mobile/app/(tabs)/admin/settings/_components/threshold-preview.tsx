@@ -1,4 +1,4 @@
-import { fatigueLevels, gradeCounts, type FatigueOverview } from '@workplace/domain/fatigue';
+import { fatigueLevels, gradeCounts, levelTotal, type FatigueOverview } from '@workplace/domain/fatigue';
 import { settingsInput } from '@workplace/domain/settings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function ThresholdPreview(): ReactElement | null {
             t(`status.${level}`),
             t('settings.previewCount', {
               would: counts[level],
-              was: data.days.reduce((sum, day) => sum + day[level], 0),
+              was: levelTotal(data.days, level),
             }),
           ])}
         />

@@ -33,7 +33,9 @@ export const emailInput = z
   .max(254)
   .pipe(z.email(failWith('not_email')));
 export const dateInput = z.iso.date(failWith('not_date')).regex(/^(19|[2-9]\d)/, failWith('not_date'));
-export const instantInput = z.iso.datetime({ offset: true });
+export const instantInput = z.iso
+  .datetime({ offset: true, ...failWith('not_instant') })
+  .regex(/^(19|[2-8]\d)/, failWith('not_instant'));
 export const monthInput = z.string().regex(/^(19|[2-9]\d)\d\d-(0[1-9]|1[0-2])$/);
 export const phoneInput = optionalText(30).regex(/^(\+?[\d ()-]*\d[\d ()-]*)?$/, failWith('not_phone'));
 
@@ -41,6 +43,7 @@ export const phoneInput = optionalText(30).regex(/^(\+?[\d ()-]*\d[\d ()-]*)?$/,
 export const instant = z.string().meta({ format: 'date-time' });
 export const date = z.string().meta({ format: 'date' });
 
+export const REASON_LIMIT = 500;
 export const PAGE_SIZE = 30;
 
 export interface Page<Item> {

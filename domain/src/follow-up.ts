@@ -38,6 +38,7 @@ export const followUpChange = z.object({
 export type FollowUpChange = z.infer<typeof followUpChange>;
 
 export const followUpAnswersSchema = z.object({
+  userId: z.string(),
   fatigue: z.array(z.number()).nullable(),
   declaration: declarationSchema.shape.answers.nullable(),
 });

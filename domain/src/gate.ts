@@ -33,15 +33,24 @@ export type PersonCause = Extract<
 
 export type CredentialHolder = Pick<User, 'active' | 'credentialStatus' | 'credentialValidUntil'>;
 
+/** What keeps someone out whatever they declare. */
+export function holderDenial(
+  holder: CredentialHolder,
+  today: string,
+): 'disabled' | 'suspended' | 'lapsed' | null {
+  if (!holder.active) return 'disabled';
+  if (holder.credentialStatus !== 'active') return 'suspended';
+  return holder.credentialValidUntil < today ? 'lapsed' : null;
+}
+
 /** Why the gate would refuse this person with a good code in hand, or null if it would admit them. */
 export function personDenial(
   holder: CredentialHolder,
   outcome: Outcome | undefined,
   today: string,
 ): PersonCause | null {
-  if (!holder.active) return 'disabled';
-  if (holder.credentialStatus !== 'active') return 'suspended';
-  if (holder.credentialValidUntil < today) return 'lapsed';
+  const barred = holderDenial(holder, today);
+  if (barred) return barred;
   if (outcome === 'referred') return 'referred';
   return outcome === 'cleared' ? null : 'undeclared';
 }

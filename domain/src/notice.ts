@@ -3,7 +3,8 @@ import { instant } from './fields';
 
 /** The kinds that only admins get. Each opens a follow-up. */
 export const followUpKinds = ['fatigue_high', 'declaration_referred'] as const;
-export const noticeKinds = [...followUpKinds, 'fatigue_seen'] as const;
+const bookingKinds = ['course_cancelled', 'trip_cancelled', 'course_changed', 'trip_changed'] as const;
+export const noticeKinds = [...followUpKinds, 'fatigue_seen', ...bookingKinds] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 
 export const noticeSchema = z.object({

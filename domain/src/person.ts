@@ -40,5 +40,13 @@ export const userInput = z.object({
 });
 export type UserInput = z.infer<typeof userInput>;
 
+export const newUserDefaults: Pick<UserInput, 'roles' | 'active' | 'credentialStatus'> = {
+  roles: ['employee'],
+  active: true,
+  credentialStatus: 'active',
+};
+
+export const PHOTO_LIMIT = 10 * 2 ** 20;
+
 export const codeRequestInput = z.object({ email: emailInput });
 export const codeVerifyInput = z.object({ email: emailInput, code: requiredText(20) });

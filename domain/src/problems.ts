@@ -15,6 +15,7 @@ export const problemMessages = {
   not_whole_number: 'Enter a whole number',
   not_email: 'Enter an e-mail address, such as name@example.com',
   not_date: 'Enter a date as YYYY-MM-DD',
+  not_instant: 'Enter a date and a time',
   not_phone: 'Enter a phone number, using digits, spaces, brackets, + and -',
   not_time_zone: 'Enter an IANA time zone, such as America/Santiago',
   control_character: 'This holds a character that cannot be stored',
@@ -43,6 +44,41 @@ export const problemMessages = {
   action_required: 'Say what was done before closing this',
   already_closed: 'This has already been closed',
   thresholds_order: 'High must start above Moderate',
+  ends_before_start: 'The end must be after the start',
+  course_full: 'Course full',
+  trip_full: 'Bus full',
+  already_booked: 'You already have a seat on this',
+  not_booked: 'You have no seat on this',
+  course_started: 'This course has started, so booking is closed',
+  trip_started: 'This bus has left',
+  course_cut_off: 'Too late to cancel: cancelling closes 24 hours before the course starts',
+  trip_cut_off: 'Too late to cancel: cancelling closes 1 hour before departure',
+  course_cancelled: 'This course has been cancelled',
+  trip_cancelled: 'This trip has been cancelled',
+  route_cancelled: 'This route has been cancelled',
+  booking_cancelled: 'This booking has been cancelled',
+  trips_overlap: 'You have a seat on another bus that leaves within 30 minutes of this one',
+  passengers_overlap: 'A passenger has a seat on another bus that leaves within 30 minutes of that time',
+  unknown_stop: 'Pick one of this route’s stops',
+  stop_in_use: 'Someone is booked from "{{stop}}", so that stop must stay',
+  route_fixed: 'People are booked on this trip, so its route cannot change',
+  seats_taken: 'The capacity cannot be less than the {{count}} already booked',
+  repeat_range: 'Pick a day from the first trip’s on, for at most {{limit}} days in all',
+  already_answered: 'Already answered',
+  survey_not_open: 'This survey is not open',
+  questions_frozen: 'Someone has answered this survey, so its questions can no longer change',
+  plate_hyphen: 'A plate has only letters and digits. Remove the hyphen "-".',
+  plate_character: 'A plate has only letters and digits. Remove "{{character}}" (U+{{number}}).',
+  plate_length: 'A plate has 4 to 10 letters and digits',
+  plate_taken: 'That plate is already registered',
+  too_many_vehicles: 'You can register at most {{limit}} vehicles. Delete one first.',
+  vehicle_changed: 'The owner edited this vehicle meanwhile. Check it again.',
+  reason_required: 'Give a reason',
+  reply_required: 'Write a reply',
+  deletion_pending: 'You have already asked for deletion, and the request is pending',
+  already_decided: 'This has already been decided',
+  last_admin: 'The site must keep one active admin. Make someone else an admin first.',
+  not_a_photo: 'Use a JPEG, PNG or WebP photo of at most {{limit}} megapixels',
 } as const;
 
 export type ProblemCode = keyof typeof problemMessages;
@@ -57,6 +93,10 @@ export interface Problem {
 
 export function problemText({ code, params = {} }: Problem): string {
   return problemMessages[code].replace(/{{(\w+)}}/g, (_, name: string) => String(params[name]));
+}
+
+export function sizeText(bytes: number): string {
+  return bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} KB`;
 }
 
 /** The options that make a zod check fail with one of our codes. */

@@ -5,14 +5,22 @@ import { accessLogRoutes } from './modules/access-log/routes';
 import { activityRoutes } from './modules/activity/routes';
 import { auditRoutes } from './modules/audit/routes';
 import { authRoutes } from './modules/auth/routes';
+import { bookingRoutes } from './modules/bookings/routes';
+import { busRoutes } from './modules/buses/routes';
+import { courseRoutes } from './modules/courses/routes';
 import { credentialRoutes } from './modules/credential/routes';
 import { declarationRoutes } from './modules/declarations/routes';
+import { deletionRoutes } from './modules/deletion/routes';
 import { fatigueRoutes } from './modules/fatigue/routes';
 import { followUpRoutes } from './modules/follow-ups/routes';
 import { gateRoutes } from './modules/gate/routes';
 import { noticeRoutes } from './modules/notices/routes';
 import { peopleRoutes } from './modules/people/routes';
+import { photoRoutes } from './modules/photos/routes';
 import { siteRoutes } from './modules/site/routes';
+import { surveyRoutes } from './modules/surveys/routes';
+import { ticketRoutes } from './modules/tickets/routes';
+import { vehicleRoutes } from './modules/vehicles/routes';
 import { Api } from './platform/api';
 import type { Services } from './platform/call';
 import { Refusal, sendError } from './platform/errors';
@@ -32,6 +40,14 @@ const modules = [
   auditRoutes,
   accessLogRoutes,
   peopleRoutes,
+  bookingRoutes,
+  busRoutes,
+  courseRoutes,
+  deletionRoutes,
+  photoRoutes,
+  surveyRoutes,
+  ticketRoutes,
+  vehicleRoutes,
 ];
 
 export interface AppOptions {

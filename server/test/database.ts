@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { openStore } from '../src/db/open';
+import { query } from '../src/db/query';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
@@ -28,4 +31,20 @@ export async function emptyDatabase() {
   onTestFinished(() => administer(`drop database ${name} with (force)`));
   url.pathname = name;
   return url.href;
+}
+
+/** The rows of every table that the database itself lists, each table's in a fixed order. */
+export async function everyRow(database: string) {
+  const store = await openStore(database);
+  const all = <Row>(text: string) => store.read.all(sql.raw<Row>(text).compile(query));
+  const tables = await all<{ name: string }>(
+    database.startsWith('postgres')
+      ? `select tablename as name from pg_tables where schemaname = 'public'`
+      : `select name from sqlite_master where type = 'table'`,
+  );
+  const rows: Record<string, string[]> = {};
+  for (const { name } of tables.filter(({ name }) => !/^(sqlite|kysely)_/.test(name)))
+    rows[name] = (await all(`select * from "${name}"`)).map((row) => JSON.stringify(row)).sort();
+  await store.close();
+  return rows;
 }

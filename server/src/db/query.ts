@@ -74,3 +74,30 @@ export function insertRow<Table extends keyof Tables>(table: Table, row: Tables[
 export function unlessTaken({ sql, parameters, name }: Statement<unknown>): Statement<unknown> {
   return { sql: `${sql} on conflict do nothing`, parameters, name: `${name}u` };
 }
+
+type TableWithIds = {
+  [Table in keyof Tables]: Tables[Table] extends { id: string } ? Table : never;
+}[keyof Tables];
+
+// Kysely cannot type a query over a table that is a type parameter, so these three borrow one table's name.
+export function rowById<Table extends TableWithIds>(table: Table, id: string): Runnable<Tables[Table]> {
+  return query
+    .selectFrom(table as 'users')
+    .selectAll()
+    .where('id', '=', id) as Runnable<never>;
+}
+
+export function updateRow<Table extends TableWithIds>(
+  table: Table,
+  id: string,
+  changes: Partial<Tables[Table]>,
+): Runnable<unknown> {
+  return query
+    .updateTable(table as 'users')
+    .set(changes)
+    .where('id', '=', id);
+}
+
+export function deleteRow(table: TableWithIds, id: string): Runnable<unknown> {
+  return query.deleteFrom(table as 'users').where('id', '=', id);
+}

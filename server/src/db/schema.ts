@@ -1,10 +1,15 @@
 import type { AuditAction } from '@workplace/domain/audit';
+import type { Booking, BusRoute, OfferKind, OfferStatus } from '@workplace/domain/booking';
 import type { Outcome } from '@workplace/domain/declaration';
+import type { DeletionRequest } from '@workplace/domain/deletion';
 import type { FatigueLevel } from '@workplace/domain/fatigue';
 import type { FollowUpKind, FollowUpStatus } from '@workplace/domain/follow-up';
 import type { DenialCause, Direction, ScanResult } from '@workplace/domain/gate';
 import type { NoticeKind } from '@workplace/domain/notice';
 import type { User } from '@workplace/domain/person';
+import type { Survey } from '@workplace/domain/survey';
+import type { Ticket } from '@workplace/domain/ticket';
+import type { Vehicle } from '@workplace/domain/vehicle';
 
 // Only types that SQLite and PostgreSQL read alike: instants are epoch milliseconds and booleans are 0 or 1.
 export type Flag = 0 | 1;
@@ -44,7 +49,16 @@ export interface Tables {
     requests: number;
     windowEndsAt: number;
   };
-  idempotencyKeys: { userId: string; key: string; target: string; answer: string; createdAt: number };
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    target: string;
+    answer: string;
+    /** Someone else whom the answer names. It is erased with them. */
+    aboutUserId: string | null;
+    createdAt: number;
+  };
+  photos: { id: string; userId: string; jpeg: Buffer };
   declarations: {
     id: string;
     userId: string;
@@ -133,4 +147,50 @@ export interface Tables {
     aboutUserId: string | null;
     at: number;
   };
+  /** `stops` is JSON. */
+  busRoutes: { id: string; name: string; stops: string; status: BusRoute['status'] };
+  /** Courses and trips. A trip has its route's name for a title, ends as it starts, and has no trainer or place. */
+  offers: {
+    id: string;
+    kind: OfferKind;
+    title: string;
+    startsAt: number;
+    endsAt: number;
+    capacity: number;
+    status: OfferStatus;
+    trainer: string;
+    place: string;
+    routeId: string | null;
+  };
+  bookings: {
+    id: string;
+    offerId: string;
+    userId: string;
+    stop: string | null;
+    status: Booking['status'];
+    createdAt: number;
+  };
+  /** `questions` and `totals` are JSON. */
+  surveys: {
+    id: string;
+    title: string;
+    questions: string;
+    opensAt: number;
+    closesAt: number;
+    status: Survey['status'];
+    responses: number;
+    totals: string;
+  };
+  /** `answers` is JSON. */
+  surveyResponses: {
+    id: string;
+    surveyId: string;
+    userId: string | null;
+    answers: string;
+    hasText: Flag;
+    submittedAt: number;
+  };
+  vehicles: Omit<Vehicle, 'updatedAt'> & { updatedAt: number };
+  tickets: Omit<Ticket, 'createdAt'> & { createdAt: number };
+  deletionRequests: Omit<DeletionRequest, 'person' | 'createdAt'> & { createdAt: number };
 }

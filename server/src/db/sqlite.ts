@@ -105,6 +105,8 @@ export async function openSqlite(file: string): Promise<Store> {
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
+  // An erased person must not linger in the file's free pages.
+  writer.pragma('secure_delete = ON');
   // Savepoint journals are never needed after a crash.
   writer.pragma('temp_store = MEMORY');
   await migrate(new Kysely({ dialect: new SqliteDialect({ database: writer }) }));

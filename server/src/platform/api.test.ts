@@ -11,6 +11,8 @@ const expectedAccess: [RegExp, string][] = [
   [/^(GET \/(me|site)|POST \/auth\/sign-out)$/, 'signed-in'],
   [/^\w+ \/(credential|declarations|activity|fatigue)\b/, 'employee'],
   [/^(\w+ \/notices\b|PUT \/me\/push-token$)/, 'signed-in'],
+  [/^\w+ \/(bookings|courses|routes|trips|surveys|vehicles)\b/, 'employee'],
+  [/^\w+ \/(tickets|deletion-requests|photos)\b/, 'signed-in'],
   [/^\w+ \/scans?\b/, 'guard'],
   [/^\w+ \/admin\//, 'admin'],
 ];

@@ -1,34 +1,17 @@
-import { idInput } from '@workplace/domain/fields';
-import type { Role } from '@workplace/domain/person';
 import { parseOptions, problemOf } from '@workplace/domain/problems';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { identifyCaller } from '../modules/auth/sessions';
 import type { Caller, ReadCall, Services, WriteCall } from './call';
 import { Refusal } from './errors';
 import { answerOnce } from './idempotency';
-
-export type Access = 'public' | 'signed-in' | Role;
+import { jsonRoute, schemaOf, serialise, type Access, type Method, type Spec } from './route-spec';
 
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    access?: Access;
-  }
   interface FastifyRequest {
     caller: Caller;
   }
-}
-
-type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-
-interface Spec<Body, Query, Answer> {
-  summary: string;
-  body?: z.ZodType<Body>;
-  query?: z.ZodType<Query>;
-  /** Also a filter: a field that it does not name is never sent. */
-  answer: z.ZodType<Answer>;
-  status?: number;
 }
 
 interface Input<Body, Query> {
@@ -50,8 +33,6 @@ export interface FileAnswer {
 }
 
 export const nothing = z.object({});
-const idParams = z.object({ id: idInput });
-const errorSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
 
 /** An optional query parameter. Left empty, as in `?type=&month=`, it counts as absent. */
 export function filter<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
@@ -144,13 +125,28 @@ export class Api {
     handle: Handler<WriteCall, Body, Query, Answer>,
   ): void {
     this.add(method, url, access, spec, (request) =>
-      this.services.store.write((db) => {
-        const call = { ...request.caller, db, idempotencyKey: idempotencyKeyOf(request) };
-        return answerOnce(call, `${method} ${request.url}`, async () =>
-          serialise(spec, await handle(call, inputOf(request))),
-        );
-      }),
+      this.commit(request, spec, (call) => handle(call, inputOf(request))),
     );
+  }
+
+  /** A write whose body is a file. `prepare` does the slow work outside the transaction, and gives what to do inside it. */
+  upload<Query, Answer>(
+    method: 'POST' | 'PUT',
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Spec<never, Query, Answer> & { limit: number },
+    prepare: Handler<ReadCall, Buffer, Query, (call: WriteCall) => Promise<Answer> | Answer>,
+  ): void {
+    void this.app.register(async (scope) => {
+      // Clients label files freely, so the content alone decides.
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, file, done) => done(null, file));
+      const respond = async (request: FastifyRequest): Promise<string> => {
+        request.body ??= Buffer.alloc(0);
+        return this.commit(request, spec, await prepare(this.readCall(request), inputOf(request)));
+      };
+      scope.route({ ...jsonRoute(method, url, access, spec, respond), bodyLimit: spec.limit });
+    });
   }
 
   /** A POST that stores nothing. It needs no transaction, and its answer may hold secrets that must not be kept for a repeat. */
@@ -180,42 +176,22 @@ export class Api {
     return { ...request.caller, db: this.services.store.read };
   }
 
-  private add(
-    method: Method,
-    url: string,
-    access: Access,
-    spec: Spec<unknown, unknown, unknown>,
-    respond: (request: FastifyRequest) => Promise<string>,
-  ): void {
-    const { answer, status = 200 } = spec;
-    this.app.route({
-      method,
-      url,
-      schema: { ...schemaOf(url, access, spec), response: { [status]: answer, '4xx': errorSchema } },
-      config: { access },
-      handler: async (request, reply) => {
-        const json = await respond(request);
-        return reply.code(status).type('application/json; charset=utf-8').send(json);
-      },
+  private commit<Answer>(
+    request: FastifyRequest,
+    spec: Spec<unknown, unknown, Answer>,
+    work: (call: WriteCall) => Promise<Answer> | Answer,
+  ): Promise<string> {
+    return this.services.store.write((db) => {
+      const call = { ...request.caller, db, idempotencyKey: idempotencyKeyOf(request) };
+      return answerOnce(call, `${request.method} ${request.url}`, async () => {
+        const value = await work(call);
+        const about = spec.about?.(value) ?? (value as { userId?: string | null }).userId ?? null;
+        return { answer: serialise(spec, value), about };
+      });
     });
   }
-}
 
-function schemaOf(
-  url: string,
-  access: Access,
-  { summary, body, query }: Partial<Spec<unknown, unknown, unknown>>,
-): FastifySchema {
-  return {
-    summary,
-    description: `Access: ${access}`,
-    security: access === 'public' ? [] : [{ session: [] }],
-    ...(body && { body }),
-    ...(query && { querystring: query }),
-    ...(url.includes(':id') && { params: idParams }),
-  };
-}
-
-function serialise<Answer>({ answer }: { answer: z.ZodType<Answer> }, value: Answer): string {
-  return JSON.stringify(answer.parse(value));
+  private add(...route: Parameters<typeof jsonRoute>): void {
+    this.app.route(jsonRoute(...route));
+  }
 }

@@ -1,4 +1,4 @@
-import { problemText, type Problem, type ProblemCode } from '@workplace/domain/problems';
+import { problemText, sizeText, type Problem, type ProblemCode } from '@workplace/domain/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { StoreUnavailable } from '../db/store';
 
@@ -21,10 +21,6 @@ export class Refusal extends Error {
 export function found<Row>(row: Row | undefined): Row {
   if (row === undefined) throw new Refusal(404, 'not_found');
   return row;
-}
-
-function sizeText(bytes: number): string {
-  return bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} KB`;
 }
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {

@@ -14,10 +14,10 @@ const earlierAnswer = prepared((args: { userId: string; key: string }) =>
 export async function answerOnce(
   call: WriteCall,
   target: string,
-  work: () => Promise<string>,
+  work: () => Promise<{ answer: string; about: string | null }>,
 ): Promise<string> {
   const { db, idempotencyKey: key } = call;
-  if (key === null) return work();
+  if (key === null) return (await work()).answer;
 
   const userId = call.user.id;
   db.lock(`key ${userId} ${key}`);
@@ -25,7 +25,10 @@ export async function answerOnce(
   if (earlier && earlier.target !== target) throw new Refusal(409, 'key_reused');
   if (earlier) return earlier.answer;
 
-  const answer = await work();
-  await db.run(insertRow('idempotencyKeys', { userId, key, target, answer, createdAt: call.now }));
+  const { answer, about } = await work();
+  const aboutUserId = about === userId ? null : about;
+  await db.run(
+    insertRow('idempotencyKeys', { userId, key, target, answer, aboutUserId, createdAt: call.now }),
+  );
   return answer;
 }

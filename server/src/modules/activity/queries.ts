@@ -1,4 +1,4 @@
-import { activityTypes, type ActivityType } from '@workplace/domain/activity';
+import type { ActivityType } from '@workplace/domain/activity';
 import { PAGE_SIZE } from '@workplace/domain/fields';
 import type { DenialCause, Direction } from '@workplace/domain/gate';
 import { sql, type RawBuilder } from 'kysely';
@@ -21,7 +21,7 @@ export interface Window {
   beforeId: string;
 }
 
-/** Where a kind of record lives: its table (as `r`, with any join) and the SQL for each column it has. */
+/** Where a kind of record lives: its table (as `r`) and the SQL for each column it has. */
 interface Source {
   type: ActivityType;
   from: string;
@@ -44,6 +44,19 @@ const sources: Source[] = [
   },
   { type: 'declaration', from: 'declarations r', at: 'r."completedAt"', result: 'r.outcome' },
   { type: 'fatigue', from: '"fatigueResults" r', at: 'r."completedAt"', result: 'r.level' },
+  {
+    type: 'booking',
+    from: 'bookings r',
+    at: 'r."createdAt"',
+    result: 'r.status',
+    title: '(select title from offers where offers.id = r."offerId")',
+  },
+  {
+    type: 'survey',
+    from: '"surveyResponses" r',
+    at: 'r."submittedAt"',
+    title: '(select title from surveys where surveys.id = r."surveyId")',
+  },
 ];
 
 function select(source: Source, window: Window): RawBuilder<ActivityRow> {
@@ -70,8 +83,6 @@ function merged(chosen: Source[]): (window: Window) => Statement<ActivityRow> {
 }
 
 export const activityOfAllTypes = merged(sources);
-export const activityOfType = new Map(
-  activityTypes
-    .filter((type) => sources.some((source) => source.type === type))
-    .map((type) => [type, merged(sources.filter((source) => source.type === type))]),
-);
+export const activityOfType = Object.fromEntries(
+  sources.map((source) => [source.type, merged([source])]),
+) as Record<ActivityType, typeof activityOfAllTypes>;

@@ -25,8 +25,8 @@ export function activityRoutes(api: Api): void {
     async ({ db, user, settings }, { query: { cursor, type, month } }) => {
       const { from, until } = month ? monthSpan(month, settings.timeZone) : ALL_TIME;
       const [beforeAt, beforeId] = cursor && cursor[0] < until ? cursor : [until, ''];
-      const statement = type ? activityOfType.get(type) : activityOfAllTypes;
-      const rows = statement ? await db.all(statement({ userId: user.id, from, beforeAt, beforeId })) : [];
+      const statement = type ? activityOfType[type] : activityOfAllTypes;
+      const rows = await db.all(statement({ userId: user.id, from, beforeAt, beforeId }));
       return toPage(rows, (row) => row.at, toItem);
     },
   );

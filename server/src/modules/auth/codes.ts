@@ -28,6 +28,10 @@ function forgetCode(db: Transaction, emailHash: string): Promise<number> {
   return db.run(query.deleteFrom('signInCodes').where('emailHash', '=', emailHash));
 }
 
+export function forgetCodeFor(db: Transaction, site: Site, email: string): Promise<number> {
+  return forgetCode(db, hashAddress(site, email));
+}
+
 function userByEmail(db: Transaction, email: string): Promise<{ id: string; active: number } | undefined> {
   return db.first(query.selectFrom('users').select(['id', 'active']).where('email', '=', email));
 }

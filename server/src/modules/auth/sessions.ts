@@ -40,6 +40,10 @@ export async function endSession({ db, sessionId }: WriteCall): Promise<void> {
   await db.run(query.updateTable('sessions').set({ expiresAt: 0 }).where('id', '=', sessionId));
 }
 
+export async function endSessionsOf(db: Transaction, userId: string): Promise<void> {
+  await db.run(query.updateTable('sessions').set({ expiresAt: 0 }).where('userId', '=', userId));
+}
+
 /** Read afresh on every call, so that a change of roles or a sign-out counts at once. */
 export async function identifyCaller({ store, clock, site }: Services, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];

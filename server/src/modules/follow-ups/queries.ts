@@ -2,15 +2,7 @@ import type { FollowUp } from '@workplace/domain/follow-up';
 import { iso } from '@workplace/domain/site-time';
 import type { InferResult } from 'kysely';
 import { query } from '../../db/query';
-import type { Db } from '../../db/store';
 import { personColumns, toPerson } from '../people/rows';
-
-export async function activeAdminIds(db: Db): Promise<string[]> {
-  const admins = await db.all(
-    query.selectFrom('users').select('id').where('isAdmin', '=', 1).where('active', '=', 1),
-  );
-  return admins.map(({ id }) => id);
-}
 
 export const followUpsWithPeople = query
   .selectFrom('followUps')

@@ -3,7 +3,7 @@ import { query } from '../../db/query';
 import type { Services } from '../../platform/call';
 import { queueMail } from '../notices/mail-outbox';
 import { push } from '../notices/push';
-import { activeAdminIds } from './queries';
+import { activeAdminIds } from '../people/service';
 import { othersAmong, WHERE_TO_LOOK } from './service';
 
 // One transaction must stay short, since the gate's writes wait for it on SQLite.

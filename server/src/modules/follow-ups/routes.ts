@@ -1,4 +1,3 @@
-import { pageOf } from '@workplace/domain/fields';
 import {
   followUpAnswersSchema,
   followUpChange,
@@ -6,13 +5,12 @@ import {
   followUpStatuses,
   followUpSummarySchema,
 } from '@workplace/domain/follow-up';
-import { z } from 'zod';
-import { pageQuery, readPage } from '../../db/paging';
 import { query } from '../../db/query';
-import { filter, type Api } from '../../platform/api';
+import type { Api } from '../../platform/api';
 import { found } from '../../platform/errors';
+import { queueRoutes } from '../../platform/queue-routes';
 import { followUpsWithPeople, isoOrNull, toFollowUp } from './queries';
-import { changeFollowUp, openAnswers, readFollowUp } from './service';
+import { changeFollowUp, openAnswers } from './service';
 
 const openItems = query
   .selectFrom('followUps')
@@ -20,24 +18,14 @@ const openItems = query
   .where('status', '=', 'open');
 
 export function followUpRoutes(api: Api): void {
-  api.read(
-    '/admin/follow-ups',
-    'admin',
-    {
-      summary: 'The follow-up queue. Open items come longest-waiting first; any other list newest first',
-      query: pageQuery.extend({ status: filter(z.enum(followUpStatuses)) }),
-      answer: pageOf(followUpSchema),
-    },
-    ({ db }, { query: { status, cursor } }) => {
-      const items = status ? followUpsWithPeople.where('status', '=', status) : followUpsWithPeople;
-      return readPage(
-        db,
-        items,
-        { by: 'followUps.openedAt', direction: status === 'open' ? 'asc' : 'desc', after: cursor },
-        toFollowUp,
-      );
-    },
-  );
+  queueRoutes(api, '/admin/follow-ups', {
+    plural: 'follow-ups',
+    select: followUpsWithPeople,
+    by: 'followUps.openedAt',
+    statuses: followUpStatuses,
+    schema: followUpSchema,
+    toItem: toFollowUp,
+  });
 
   api.read(
     '/admin/follow-ups/summary',
@@ -47,13 +35,6 @@ export function followUpRoutes(api: Api): void {
       const { open, oldest } = found(await db.first(openItems));
       return { open, oldestOpenedAt: isoOrNull(oldest) };
     },
-  );
-
-  api.read(
-    '/admin/follow-ups/:id',
-    'admin',
-    { summary: 'One follow-up', answer: followUpSchema },
-    ({ db }, { id }) => readFollowUp(db, id),
   );
 
   api.write(

@@ -8,7 +8,8 @@ import { found, Refusal } from '../../platform/errors';
 import { audit } from '../audit/service';
 import { queueMail } from '../notices/mail-outbox';
 import { push } from '../notices/push';
-import { activeAdminIds, followUpsWithPeople, toFollowUp } from './queries';
+import { activeAdminIds } from '../people/service';
+import { followUpsWithPeople, toFollowUp } from './queries';
 
 // Mail is stored and forwarded by others, so it names nobody.
 const causes: Record<FollowUpKind, string> = {
@@ -62,7 +63,7 @@ export async function openFollowUp(
   return adminsTold;
 }
 
-export async function readFollowUp(db: Db, id: string): Promise<FollowUp> {
+async function readFollowUp(db: Db, id: string): Promise<FollowUp> {
   return toFollowUp(found(await db.first(followUpsWithPeople.where('followUps.id', '=', id))));
 }
 
@@ -106,10 +107,10 @@ export async function openAnswers({ db, now, user }: WriteCall, id: string): Pro
     const { answers } = found(
       await db.first(query.selectFrom('fatigueResults').select('answers').where('id', '=', id)),
     );
-    return { fatigue: Array.from(answers, Number), declaration: null };
+    return { userId, fatigue: Array.from(answers, Number), declaration: null };
   }
   const { answerBits, note } = found(
     await db.first(query.selectFrom('declarations').selectAll().where('id', '=', id)),
   );
-  return { fatigue: null, declaration: toAnswerList({ answers: unpackAnswers(answerBits), note }) };
+  return { userId, fatigue: null, declaration: toAnswerList({ answers: unpackAnswers(answerBits), note }) };
 }

@@ -10,9 +10,11 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 export const qrCode = (page: Page) => page.getByRole('img', { name: 'Your QR code for the gate' });
 
+export const pick = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+
 export async function choose(page: Page, field: string, option: string) {
   await tap(page, new RegExp(`^${field}: `));
-  await page.getByRole('radio', { name: option, exact: true }).click();
+  await pick(page, option);
 }
 
 /** Seven taps: all well, but for a Yes to the question that matches `yesTo`. */

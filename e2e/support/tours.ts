@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
+import { fill, openAdmin } from './admin-steps';
 import {
   answerDeclaration,
   answerFatigue,
   assess,
+  button,
   declare,
   enterNumber,
   heading,
   openTab,
+  pick,
   qrCode,
   shown,
   tap,
@@ -65,6 +68,52 @@ export const tours: Record<string, Tour> = {
     await stop('credential');
     await openTab(page, 'Profile');
     await stop('profile');
+  },
+
+  async workerServices(page, stop) {
+    await signIn(page, 'wendy');
+    await tap(page, 'Surveys');
+    await stop('surveys');
+    await tap(page, /^Camp/);
+    await stop('survey');
+    await pick(page, '4');
+    await pick(page, 'Rooms');
+    await tap(page, 'Submit');
+    await stop('survey-thanks');
+    await openTab(page, 'Home');
+    await tap(page, 'Courses');
+    await stop('courses');
+    await tap(page, /^First aid/);
+    await stop('course');
+    await openTab(page, 'Home');
+    await tap(page, 'Buses');
+    await fill(page, { Date: new Date(Date.now() + 3 * 86_400_000).toISOString().slice(0, 10) });
+    await stop('buses');
+    await tap(page, /05:00, Town to site/);
+    await pick(page, 'Hospital');
+    await stop('trip');
+    await tap(page, 'Book');
+    await stop('booked');
+    await tap(page, 'Done');
+    await tap(page, 'Your bookings');
+    await stop('bookings');
+    await openTab(page, 'Home');
+    await tap(page, 'Vehicles');
+    await stop('vehicles');
+    await tap(page, /^KX42PL/);
+    await stop('vehicle-form');
+    await openTab(page, 'Profile');
+    await tap(page, 'Request data deletion');
+    await stop('deletion-question');
+    await tap(page, 'Go back');
+    await stop('profile-end');
+    await tap(page, /^Support/);
+    await tap(page, 'New ticket');
+    await tap(page, 'Send');
+    await stop('ticket-form');
+    await fill(page, { Subject: 'Locker 12', Message: 'The lock has jammed.' });
+    await tap(page, 'Send');
+    await stop('support');
   },
 
   async unwellWorker(page, stop) {
@@ -137,5 +186,28 @@ export const tours: Record<string, Tour> = {
       await tap(page, screen);
       await stop(screen.toLowerCase().replace(/\W+/g, '-'));
     }
+    for (const [screen, row, editable] of [
+      ['Vehicle approvals', /^TR77VN/, false],
+      ['Support tickets', /^Company name/, false],
+      ['Deletion requests', /^Priya/, false],
+      ['Courses', /^First aid/, true],
+      ['Bus routes', /^Town to site/, false],
+      ['Bus trips', /Town to site.*43 seats left/, true],
+      ['Surveys', /^Camp/, true],
+      ['People', /^Kofi/, true],
+    ] as const) {
+      const name = `admin-${screen.toLowerCase().replace(' ', '-')}`;
+      await openAdmin(page, screen);
+      await stop(name);
+      await button(page, row).first().click();
+      await stop(`${name}-one`);
+      if (!editable) continue;
+      await tap(page, 'Edit');
+      await stop(`${name}-form`);
+    }
+    await openAdmin(page, 'Surveys');
+    await tap(page, 'New survey');
+    await tap(page, 'Save');
+    await stop('admin-surveys-new');
   },
 };

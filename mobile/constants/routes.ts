@@ -10,6 +10,9 @@ export const tabs = {
 } as const satisfies Record<string, { label: string; icon: IconName; role: Role | null; first: string }>;
 export type TabName = keyof typeof tabs;
 
+/** Stands for the id in the address of a form that makes a record. */
+export const NEW = 'new';
+
 /** Each screen's tab (null for one that opens over any tab), and its address in the web build. */
 export const screens = {
   Home: ['HomeTab', 'home'],
@@ -18,6 +21,15 @@ export const screens = {
   FatigueForm: ['HomeTab', 'fatigue/new'],
   FatigueResult: ['HomeTab', 'fatigue/results/:id'],
   Activity: ['HomeTab', 'activity'],
+  Surveys: ['HomeTab', 'surveys'],
+  Survey: ['HomeTab', 'surveys/:id'],
+  Courses: ['HomeTab', 'courses'],
+  Course: ['HomeTab', 'courses/:id'],
+  Buses: ['HomeTab', 'buses'],
+  Trip: ['HomeTab', 'buses/:id'],
+  Bookings: ['HomeTab', 'bookings'],
+  Vehicles: ['HomeTab', 'vehicles'],
+  VehicleForm: ['HomeTab', 'vehicles/:id'],
   Credential: ['CredentialTab', 'credential'],
   Scan: ['GuardTab', 'guard'],
   Admin: ['AdminTab', 'admin'],
@@ -29,7 +41,29 @@ export const screens = {
   Inside: ['AdminTab', 'admin/inside'],
   Settings: ['AdminTab', 'admin/settings'],
   Audit: ['AdminTab', 'admin/audit'],
+  AdminCourses: ['AdminTab', 'admin/courses'],
+  AdminCourse: ['AdminTab', 'admin/courses/:id'],
+  AdminCourseForm: ['AdminTab', 'admin/courses/:id/edit'],
+  AdminRoutes: ['AdminTab', 'admin/routes'],
+  AdminRouteForm: ['AdminTab', 'admin/routes/:id/edit'],
+  AdminTrips: ['AdminTab', 'admin/trips'],
+  AdminTrip: ['AdminTab', 'admin/trips/:id'],
+  AdminTripForm: ['AdminTab', 'admin/trips/:id/edit'],
+  AdminSurveys: ['AdminTab', 'admin/surveys'],
+  AdminSurvey: ['AdminTab', 'admin/surveys/:id'],
+  AdminSurveyForm: ['AdminTab', 'admin/surveys/:id/edit'],
+  VehicleApprovals: ['AdminTab', 'admin/vehicles'],
+  VehicleReview: ['AdminTab', 'admin/vehicles/:id'],
+  Tickets: ['AdminTab', 'admin/tickets'],
+  TicketReview: ['AdminTab', 'admin/tickets/:id'],
+  DeletionRequests: ['AdminTab', 'admin/deletion-requests'],
+  DeletionReview: ['AdminTab', 'admin/deletion-requests/:id'],
+  People: ['AdminTab', 'admin/people'],
+  Person: ['AdminTab', 'admin/people/:id'],
+  PersonForm: ['AdminTab', 'admin/people/:id/edit'],
   Profile: ['ProfileTab', 'profile'],
+  Support: ['ProfileTab', 'support'],
+  TicketForm: ['ProfileTab', 'support/new'],
   Outbox: [null, 'outbox'],
   Notices: [null, 'notices'],
 } as const satisfies Record<string, readonly [TabName | null, string]>;

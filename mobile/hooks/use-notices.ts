@@ -1,25 +1,14 @@
-import type { Notice, NoticeKind } from '@workplace/domain/notice';
+import type { Notice } from '@workplace/domain/notice';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import type { RowProps } from '@/components/ui/list-row';
-import type { ScreenName } from '@/constants/routes';
+import { noticeLooks } from '@/constants/notice-kinds';
 import type { Send } from '@/services/http';
 import { useAccount } from './auth/use-account';
 import { useGo } from './use-go';
 
-const kinds = {
-  fatigue_high: { icon: 'warning', tone: 'bad', opens: 'FollowUp' },
-  declaration_referred: { icon: 'medkit', tone: 'bad', opens: 'FollowUp' },
-  fatigue_seen: { icon: 'eye', tone: 'info', opens: 'FatigueResult' },
-} as const satisfies Record<NoticeKind, Pick<RowProps, 'icon' | 'tone'> & { opens: ScreenName }>;
-
-/** A newer server may send a kind that this release has not heard of. */
-export function isKnownNotice({ kind }: { kind?: string }): boolean {
-  return kind !== undefined && kind in kinds;
-}
-
 export function noticeRow({ kind, about, reminder }: Notice): RowProps {
-  const { icon, tone } = kinds[kind];
+  const { icon, tone } = noticeLooks[kind];
   return { icon, tone, title: t(`notices.kinds.${kind}`), lines: [about, reminder && t('notices.reminder')] };
 }
 
@@ -32,7 +21,7 @@ export function useOpenNotice(): (notice: Pick<Notice, 'kind' | 'subjectId'>) =>
   const { send } = useAccount();
   return ({ kind, subjectId }) => {
     markRead(send, subjectId);
-    go.to(kinds[kind].opens, subjectId);
+    go.to(noticeLooks[kind].opens, subjectId);
   };
 }
 

@@ -8,6 +8,7 @@ import { alerts } from './alerts';
 import { watchConnection } from './connection-watch';
 import { createSend, type Failure, type Send } from './http';
 import { forgetBatch, keepToppedUp, readBatch } from './offline-codes';
+import { Photos } from './photos';
 import { LocalPush, type PushService } from './push';
 import { ServerClock } from './server-clock';
 import { forgetSignIn, type SignInRecord } from './sign-in-record';
@@ -24,6 +25,8 @@ export interface Account extends SignInRecord {
   send: Send;
   queue: WriteQueue;
   push: PushService;
+  photos: Photos;
+  refreshProfile(): void;
   /** Ends the work in the background and leaves what is stored. */
   stop(): Promise<void>;
 }
@@ -88,7 +91,15 @@ export async function openAccount(
   );
   const push = new LocalPush(send, store);
   const codes = keepToppedUp(store, send, clock);
-  const connection = watchConnection(store, send, { onBack: queue.drain, onProfile: codes.topUp });
+  const ownPhoto = (): string | null => (stopped ? null : store.getState().session.user.photoUrl);
+  const photos = new Photos(send, vault, ownPhoto);
+  const connection = watchConnection(store, send, { onBack: queue.drain, onProfile: prepareForOffline });
+
+  function prepareForOffline(): void {
+    codes.topUp();
+    const url = ownPhoto();
+    if (url) void photos.load(url);
+  }
 
   function heard(failure: Failure | null): void {
     store.dispatch(connectionChanged(failure?.status !== 0));
@@ -103,6 +114,8 @@ export async function openAccount(
     send,
     queue,
     push,
+    photos,
+    refreshProfile: connection.refreshProfile,
     async stop() {
       stopped = true;
       queue.stop();

@@ -2,6 +2,7 @@ import type { Notice, NoticeFeed } from '@workplace/domain/notice';
 import { SECOND } from '@workplace/domain/site-time';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { isKnownNotice, noticeLooks } from '@/constants/notice-kinds';
 import type { AppStore } from '@/store';
 import { dataChanged, unreadCounted } from '@/store/slices/connection';
 import { remembered } from '@/store/slices/device';
@@ -50,6 +51,7 @@ export class LocalPush implements PushService {
 
   fire(notice: Notice): void {
     const { id, kind, subjectId } = notice;
+    if (!isKnownNotice(notice) || this.store.getState().device.muted?.[noticeLooks[kind].topic]) return;
     for (const handler of this.handlers) handler(notice);
     const alert = {
       id,

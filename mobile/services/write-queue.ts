@@ -1,13 +1,16 @@
 import { SECOND } from '@workplace/domain/site-time';
 import type { Failure, Reply, Send } from './http';
 
-export type WriteKind = 'declaration' | 'fatigue';
+export type WriteKind =
+  'declaration' | 'fatigue' | 'survey' | 'vehicle' | 'vehicle_removal' | 'ticket' | 'deletion';
 
 export interface WriteRequest {
   kind: WriteKind;
   method: 'POST' | 'PATCH' | 'DELETE';
   url: string;
   body: object;
+  /** The form's content in words, where `body` alone does not give them. */
+  entered?: [label: string, value: string][];
 }
 
 /** As stored on the phone. A later format must go on reading this one. */

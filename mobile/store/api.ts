@@ -16,6 +16,7 @@ export const api = createApi({
   keepUnusedDataFor: Infinity,
   endpoints: (build) => ({
     one: build.query<unknown, Address>({ query: (address) => address }),
+    fresh: build.query<unknown, Address>({ query: (address) => address, keepUnusedDataFor: 0 }),
     pages: build.infiniteQuery<Page<unknown>, Address, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: ({ nextCursor }) => nextCursor },
       query: ({ queryArg: { url, params }, pageParam }) => ({

@@ -64,6 +64,12 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+jest.mock('expo-local-authentication', () => ({
+  hasHardwareAsync: async () => true,
+  isEnrolledAsync: async () => true,
+  authenticateAsync: async () => ({ success: mockPhone.fingerMatches }),
+}));
+
 jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ granted: mockPhone.cameraAllowed }, jest.fn(), jest.fn()],
   CameraView({ onBarcodeScanned }: { onBarcodeScanned(result: { data: string }): void }) {

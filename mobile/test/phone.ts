@@ -3,6 +3,7 @@ export const phone = {
   keychain: new Map<string, string>(),
   cameraAllowed: true,
   noticesAllowed: true,
+  fingerMatches: true,
   /** Set while a camera is on screen. */
   showToCamera: undefined as ((text: string) => void) | undefined,
 };
@@ -11,4 +12,5 @@ beforeEach(() => {
   phone.keychain.clear();
   phone.cameraAllowed = true;
   phone.noticesAllowed = true;
+  phone.fingerMatches = true;
 });

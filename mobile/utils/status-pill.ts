@@ -16,6 +16,21 @@ const statusTones = {
   open: 'info',
   acknowledged: 'caution',
   closed: 'neutral',
+  booked: 'good',
+  attended: 'good',
+  cancelled: 'neutral',
+  scheduled: 'info',
+  past: 'neutral',
+  active: 'good',
+  draft: 'neutral',
+  answered: 'good',
+  pending: 'info',
+  approved: 'good',
+  rejected: 'bad',
+  done: 'neutral',
+  suspended: 'bad',
+  disabled: 'neutral',
+  lapsed: 'caution',
 } as const satisfies Record<string, Tone>;
 
 export type Status = keyof typeof statusTones;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -11,13 +11,14 @@ import { colors } from '@/constants/theme';
 import { useUser } from '@/hooks/auth/use-account';
 import { linking } from './_components/linking';
 import { NoticeBanner } from './_components/notice-banner';
+import { loadLaterScreens, onDemand } from './_components/on-demand';
 import { TabBar } from './_components/tab-bar';
+import { guarded } from './_components/tab-stack';
+import { UnlockGate } from './_components/unlock-gate';
 import AdminLayout from './admin/_layout';
 import CredentialLayout from './credential/_layout';
 import GuardLayout from './guard/_layout';
 import HomeLayout from './home/_layout';
-import NoticesScreen from './notices';
-import OutboxScreen from './outbox';
 import ProfileLayout from './profile/_layout';
 
 // Off by default on the web, where a keyboard could then reach the tabs that are out of view.
@@ -27,6 +28,7 @@ const Root = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
+const { Notices, Outbox } = onDemand('Notices', 'Outbox');
 const layouts: Record<TabName, ComponentType> = {
   HomeTab: HomeLayout,
   CredentialTab: CredentialLayout,
@@ -58,29 +60,36 @@ function underBanner({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function clearOfHomeBar({ children }: { children: ReactNode }): ReactElement {
+function clearOfHomeBar(screen: { children: ReactElement }): ReactElement {
   return (
     <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
-      {children}
+      {guarded(screen)}
     </SafeAreaView>
   );
 }
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  // Once the first screen is up, and before the signal goes.
+  useEffect(() => {
+    const timer = setTimeout(() => loadLaterScreens().catch(() => {}), 400);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <NavigationContainer
-      theme={theme}
-      linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
-      <Root.Navigator screenOptions={{ headerShown: false }} layout={underBanner}>
-        <Root.Screen name="Tabs" component={Tabs} />
-        <Root.Group screenLayout={clearOfHomeBar}>
-          <Root.Screen name="Notices" component={NoticesScreen} />
-          <Root.Screen name="Outbox" component={OutboxScreen} />
-        </Root.Group>
-      </Root.Navigator>
-    </NavigationContainer>
+    <UnlockGate>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{ formatter: () => t('common.appName') }}
+      >
+        <Root.Navigator screenOptions={{ headerShown: false }} layout={underBanner}>
+          <Root.Screen name="Tabs" component={Tabs} />
+          <Root.Group screenLayout={clearOfHomeBar}>
+            <Root.Screen name="Notices" component={Notices} />
+            <Root.Screen name="Outbox" component={Outbox} />
+          </Root.Group>
+        </Root.Navigator>
+      </NavigationContainer>
+    </UnlockGate>
   );
 }

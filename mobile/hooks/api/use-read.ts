@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Page } from '@workplace/domain/fields';
 import { useEffect, useMemo, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useIsSlow } from '@/hooks/use-is-slow';
 import type { Failure } from '@/services/http';
 import { useAppSelector } from '@/store';
@@ -61,10 +62,24 @@ export function useRead<Data>(url: string, params?: Address['params']): Read<Dat
   return useCached({ url, params }, query, query.currentData as Data | undefined);
 }
 
+/** Never shows an earlier visit's copy, so that a form starts from what is stored now. */
+export function useFreshRead<Data>(url: string): Read<Data> {
+  const query = api.useFreshQuery({ url });
+  return useCached({ url }, query, query.currentData as Data | undefined);
+}
+
 export function usePages<Item>(url: string, params?: Address['params']): PagedRead<Item> {
   const query = api.usePagesInfiniteQuery({ url, params });
   const pages = query.currentData?.pages as Page<Item>[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const loadMore = query.hasNextPage ? (): void => void query.fetchNextPage() : undefined;
   return { ...useCached({ url, params }, query, items), loadMore };
+}
+
+/** The whole of a short list, for a picker. */
+export function useEveryPage<Item>(url: string, params?: Address['params']): Item[] | undefined {
+  const { data, loadMore } = usePages<Item>(url, params);
+  const loadRest = useLatestCallback(() => loadMore?.());
+  useEffect(loadRest, [loadRest, data]);
+  return data;
 }

@@ -2,7 +2,7 @@ import { SECOND } from '@workplace/domain/site-time';
 import type { AxiosRequestConfig } from 'axios';
 import { useRef, useState } from 'react';
 import { useAccount } from '@/hooks/auth/use-account';
-import { NOT_SAVED, type Failure, type Reply } from '@/services/http';
+import { NOT_SAVED, type Failure, type Reply, type Send } from '@/services/http';
 import type { WriteRequest } from '@/services/write-queue';
 import { dataChanged } from '@/store/slices/connection';
 
@@ -31,14 +31,19 @@ export function useWrite<Request, Data>(
   return { run, busy: state.busy, failure: state.failure };
 }
 
-/** For what only the server can decide now: bookings, and the work of guards and admins. */
-export function useLiveWrite<Data>(): Write<AxiosRequestConfig, Data> {
+/** Sends at once, and has the screens in view read again. */
+export function useLiveSend(): Send {
   const { send, store } = useAccount();
-  return useWrite(async (request: AxiosRequestConfig) => {
+  return async <Data>(request: AxiosRequestConfig) => {
     const reply = await send<Data>({ method: 'POST', ...request });
     store.dispatch(dataChanged());
     return reply.error?.status === 0 ? { error: { status: 0, code: 'needs_connection' } } : reply;
-  });
+  };
+}
+
+/** For what only the server can decide now: bookings, and the work of guards and admins. */
+export function useLiveWrite<Data>(): Write<AxiosRequestConfig, Data> {
+  return useWrite(useLiveSend()<Data>);
 }
 
 /** Longer than this at a form, and a person is better served by "Not sent yet". */

@@ -22,6 +22,15 @@ export const account = {
   profile: {
     title: 'Profile',
     details: 'Details',
+    alerts: 'Alerts on this device',
+    alertsHint: 'A switch silences the alert. The notice still appears under the bell.',
+    topics: {
+      health: 'High fatigue and referrals',
+      fatigue: 'My fatigue notice was seen',
+      courses: 'Changes to my courses',
+      buses: 'Changes to my buses',
+    },
+    supportLine: 'Ask a question or report a fault',
     signOut: 'Sign out',
     signOutHint: 'Signing out removes your records and credential codes from this device.',
     unsent_one: '1 form has not been sent',
@@ -30,5 +39,12 @@ export const account = {
       'If you sign out, unsent forms stay on this device, encrypted, until you sign in here again. Nobody else can see or send them.',
     stay: 'Stay signed in',
     signOutAndKeep: 'Sign out and keep them',
+  },
+  unlock: {
+    switch: 'Biometric unlock',
+    switchHint: 'Ask for a fingerprint or face when the app opens.',
+    prompt: 'Unlock Workplace',
+    locked: 'Workplace is locked',
+    unlock: 'Unlock',
   },
 } as const;

@@ -1,6 +1,6 @@
 export const admin = {
   admin: {
-    panels: { health: 'Health and gate', site: 'Site' },
+    panels: { health: 'Health and gate', requests: 'Requests', services: 'Services', site: 'Site' },
     screens: {
       FollowUps: 'Follow-ups',
       FatigueOverview: 'Fatigue overview',
@@ -9,7 +9,17 @@ export const admin = {
       Inside: 'Who is inside',
       Settings: 'Settings',
       Audit: 'Audit log',
+      VehicleApprovals: 'Vehicle approvals',
+      Tickets: 'Support tickets',
+      DeletionRequests: 'Deletion requests',
+      AdminCourses: 'Courses',
+      AdminRoutes: 'Bus routes',
+      AdminTrips: 'Bus trips',
+      AdminSurveys: 'Surveys',
+      People: 'People',
     },
+    status: 'Status',
+    edit: 'Edit',
     nothingWaiting: 'Nothing is waiting',
     nothingHere: 'Nothing here yet',
     exportCsv: 'Export as CSV',
@@ -72,6 +82,27 @@ export const admin = {
     searchHint: 'Name, number, e-mail or company',
     everyone: 'Everyone',
     noMatch: 'Nobody matches',
+    one: 'Person',
+    titles: { add: 'New person', edit: 'Edit person' },
+    account: 'Account',
+    enabled: 'Enabled',
+    suspendHint: 'When suspended, they can sign in but the gate refuses them.',
+    disableHint: 'When disabled, they can neither sign in nor enter.',
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    removePhoto: {
+      label: 'Remove photo',
+      question: 'Remove this photo?',
+      text: 'Guards will see their initials instead.',
+      confirm: 'Remove',
+    },
+    signOut: {
+      label: 'Sign out everywhere',
+      question: 'Sign them out everywhere?',
+      text: 'The QR codes on their devices stop working, as is needed for a lost phone. They can sign in again.',
+      confirm: 'Sign them out',
+    },
+    signedOut: 'They are signed out on every device',
   },
   audit: {
     actions: {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { YesNoAnswers } from '@workplace/domain/declaration';
 import type { Direction } from '@workplace/domain/gate';
+import type { NoticeTopic } from '@/constants/notice-kinds';
 
 export interface DeclarationDraft {
   /** The site day it was begun on. Yesterday's health says nothing of today's. */
@@ -15,6 +16,8 @@ export interface DeviceState {
   fatigueDraft?: { date: string; answers: number[] };
   /** HH:mm on the site's clocks; unset for no reminder. */
   reminderTime?: string;
+  muted?: Partial<Record<NoticeTopic, boolean>>;
+  biometricUnlock?: boolean;
   pushToken?: string;
   raisedNotices?: string[];
   checkpoint?: string;

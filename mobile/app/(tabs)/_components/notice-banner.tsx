@@ -8,10 +8,11 @@ import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Touch } from '@/components/ui/touch';
+import { isKnownNotice } from '@/constants/notice-kinds';
 import { colors } from '@/constants/theme';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useGo } from '@/hooks/use-go';
-import { isKnownNotice, noticeRow, useOpenNotice } from '@/hooks/use-notices';
+import { noticeRow, useOpenNotice } from '@/hooks/use-notices';
 import { alerts } from '@/services/alerts';
 
 const SHOWN_FOR = 10 * SECOND;
@@ -31,7 +32,7 @@ export function NoticeBanner(): ReactElement | null {
 
   useEffect(() => {
     const stops = [
-      push.onNotification((arrived) => isKnownNotice(arrived) && setNotice(arrived)),
+      push.onNotification(setNotice),
       alerts.onTap((data) =>
         isKnownNotice(data)
           ? open(data as Pick<Notice, 'kind' | 'subjectId'>)

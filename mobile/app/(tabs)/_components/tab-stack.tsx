@@ -6,7 +6,7 @@ import { CrashGuard } from './crash-guard';
 
 const Stack = createNativeStackNavigator();
 
-function guarded({ children }: { children: ReactElement }): ReactElement {
+export function guarded({ children }: { children: ReactElement }): ReactElement {
   return (
     <CrashGuard>
       <Suspense fallback={<Spinner />}>{children}</Suspense>

@@ -20,7 +20,19 @@ const panels = {
     ['AccessLog', 'list-outline'],
     ['Inside', 'location-outline'],
   ],
+  requests: [
+    ['VehicleApprovals', 'car-outline'],
+    ['Tickets', 'help-buoy-outline'],
+    ['DeletionRequests', 'trash-outline'],
+  ],
+  services: [
+    ['AdminCourses', 'school-outline'],
+    ['AdminRoutes', 'git-branch-outline'],
+    ['AdminTrips', 'bus-outline'],
+    ['AdminSurveys', 'chatbubbles-outline'],
+  ],
   site: [
+    ['People', 'people-outline'],
     ['Settings', 'settings-outline'],
     ['Audit', 'document-text-outline'],
   ],

@@ -1,5 +1,5 @@
+import { onDemand } from '../_components/on-demand';
 import { tabStack } from '../_components/tab-stack';
-import ActivityScreen from '../activity';
 import FatigueScreen from '../fatigue';
 import FatigueFormScreen from '../fatigue/form';
 import FatigueResultScreen from '../fatigue/result';
@@ -12,5 +12,6 @@ export default tabStack('HomeTab', {
   Fatigue: FatigueScreen,
   FatigueForm: FatigueFormScreen,
   FatigueResult: FatigueResultScreen,
-  Activity: ActivityScreen,
+  ...onDemand('Activity', 'Surveys', 'Survey', 'Vehicles', 'VehicleForm'),
+  ...onDemand('Courses', 'Course', 'Buses', 'Trip', 'Bookings'),
 });

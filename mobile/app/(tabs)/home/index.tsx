@@ -11,10 +11,15 @@ import { useSettings, useUser } from '@/hooks/auth/use-account';
 import { useDeclarationReminder } from '@/hooks/use-declaration-reminder';
 import { useGo } from '@/hooks/use-go';
 import { FatigueTile } from './_components/fatigue-tile';
+import { NextBooking } from './_components/next-booking';
 import { StatusBanner } from './_components/status-banner';
 
 const modules = [
   ['Credential', 'credential', 'qr-code-outline'],
+  ['Surveys', 'surveys', 'chatbubbles-outline'],
+  ['Courses', 'courses', 'school-outline'],
+  ['Buses', 'buses', 'bus-outline'],
+  ['Vehicles', 'vehicles', 'car-outline'],
   ['Activity', 'activity', 'time-outline'],
 ] as const;
 
@@ -52,6 +57,7 @@ export default function HomeScreen(): ReactElement {
           onPress: () => go.to(screen),
         }))}
       />
+      <NextBooking />
     </Screen>
   );
 }

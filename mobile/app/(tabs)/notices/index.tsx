@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FailureCallout } from '@/components/ui/callout';
 import { ListScreen } from '@/components/ui/list-screen';
+import { isKnownNotice } from '@/constants/notice-kinds';
 import { usePages } from '@/hooks/api/use-read';
 import { useLiveWrite } from '@/hooks/api/use-write';
-import { isKnownNotice, noticeRow, useOpenNotice } from '@/hooks/use-notices';
+import { noticeRow, useOpenNotice } from '@/hooks/use-notices';
 import { useSiteFormat } from '@/hooks/use-site-time';
 import { statusPill } from '@/utils/status-pill';
 

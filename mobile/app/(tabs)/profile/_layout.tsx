@@ -1,4 +1,4 @@
+import { onDemand } from '../_components/on-demand';
 import { tabStack } from '../_components/tab-stack';
-import ProfileScreen from '.';
 
-export default tabStack('ProfileTab', { Profile: ProfileScreen });
+export default tabStack('ProfileTab', onDemand('Profile', 'Support', 'TicketForm'));

@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NoticesOff } from '@/components/notices-off';
 import { OutboxLink } from '@/components/outbox-link';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { FactRows } from '@/components/ui/facts';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUser } from '@/hooks/auth/use-account';
+import { useGo } from '@/hooks/use-go';
+import { DeletionCard } from './_components/deletion-card';
 import { SignOutCard } from './_components/sign-out-card';
+import { NoticeSwitches, UnlockSwitch } from './_components/switches';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const go = useGo();
   const user = useUser();
   return (
     <Screen title={t('profile.title')} hero={<View className="h-8" />}>
@@ -35,7 +39,15 @@ export default function ProfileScreen(): ReactElement {
         />
       </Card>
       <OutboxLink />
-      <NoticesOff />
+      <NoticeSwitches />
+      <UnlockSwitch />
+      <ListRow
+        icon="help-buoy-outline"
+        title={t('support.title')}
+        lines={[t('profile.supportLine')]}
+        onPress={() => go.to('Support')}
+      />
+      <DeletionCard />
       <SignOutCard />
     </Screen>
   );

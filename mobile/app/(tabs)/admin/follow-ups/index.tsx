@@ -1,10 +1,10 @@
 import { followUpStatuses, type FollowUp } from '@workplace/domain/follow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReviewQueue } from '@/components/review-queue';
 import { useGo } from '@/hooks/use-go';
 import { useSiteFormat } from '@/hooks/use-site-time';
 import { statusPill } from '@/utils/status-pill';
+import { ReviewQueue } from '../_components/review-queue';
 import { causeText } from './_components/cause-text';
 import { useWaited } from './_components/use-waited';
 

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { colors } from '@/constants/theme';
 import { useWrite } from '@/hooks/api/use-write';
+import { usePhoto } from '@/hooks/use-photo';
 import type { Scanner, Stage } from './use-scanner';
 import { VerdictFace, verdictLook } from './verdict-face';
 
@@ -88,6 +89,7 @@ export function Verdict({
   const close = stage.name === 'failed' ? scanner.rescan : scanner.dismiss;
   const left = useSelfClearing(close, confirm.busy);
   const look = verdictLook(stage);
+  const photo = usePhoto(stage.name === 'verdict' ? stage.event.person?.photoUrl : null);
   return (
     <Modal
       statusBarTranslucent
@@ -104,7 +106,7 @@ export function Verdict({
           {stage.name === 'verdict' && stage.event.manual && (
             <View className="rounded-control bg-white px-3 py-2">
               <Text variant="strong" className="text-center">
-                {t(stage.event.person?.photoUrl ? 'gate.comparePhoto' : 'gate.noPhoto')}
+                {t(photo === null ? 'gate.noPhoto' : 'gate.comparePhoto')}
               </Text>
             </View>
           )}

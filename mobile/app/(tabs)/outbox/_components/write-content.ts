@@ -6,12 +6,14 @@ import type { QueuedWrite } from '@/services/write-queue';
 import { queuedDeclaration, queuedFatigueAnswers } from '@/utils/queued-content';
 
 /** What the person entered, so that nothing refused is lost to them. */
-export function writeFacts({ kind, body }: QueuedWrite): Fact[] {
+export function writeFacts({ kind, body, entered = [] }: QueuedWrite): Fact[] {
   switch (kind) {
     case 'declaration':
       return declarationFacts(queuedDeclaration({ body }));
     case 'fatigue':
       return answerFacts(queuedFatigueAnswers({ body }));
+    default:
+      return entered;
   }
 }
 

@@ -1,0 +1,50 @@
+import type { User } from '@workplace/domain/person';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { ListScreen } from '@/components/ui/list-screen';
+import { SideBySide } from '@/components/ui/side-by-side';
+import { TextField } from '@/components/ui/text-field';
+import { NEW } from '@/constants/routes';
+import { usePages } from '@/hooks/api/use-read';
+import { useGo } from '@/hooks/use-go';
+import { useSettled } from '@/hooks/use-settled';
+import { useToday } from '@/hooks/use-site-time';
+import { statusPill } from '@/utils/status-pill';
+import { standingOf } from './_components/standing';
+
+export default function PeopleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  return (
+    <ListScreen
+      title={t('admin.screens.People')}
+      read={usePages<User>('/admin/people', { search: useSettled(search) })}
+      empty={{ icon: 'search-outline', title: t('people.noMatch') }}
+      row={(user) => ({
+        icon: 'person-outline',
+        title: user.fullName,
+        lines: [t('common.numberAndCompany', { number: user.employeeNo, company: user.company })],
+        pill: statusPill(standingOf(user, today)),
+        onPress: () => go.to('Person', user.id),
+      })}
+    >
+      <SideBySide>
+        <Button
+          icon="add-circle-outline"
+          label={t('people.titles.add')}
+          onPress={() => go.to('PersonForm', NEW)}
+        />
+      </SideBySide>
+      <TextField
+        label={t('people.search')}
+        hint={t('people.searchHint')}
+        value={search}
+        onChangeText={setSearch}
+        autoCorrect={false}
+      />
+    </ListScreen>
+  );
+}

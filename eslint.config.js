@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'server/faults/**'];
 const forbid = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });

@@ -57,3 +57,27 @@ test('an admin adds a person with a photo, which the guard sees and the credenti
   await expect(photoIn(admin)).toBeVisible();
   await expect(shown(admin, /compare this photo/)).toBeVisible();
 });
+
+test('a people file is previewed, corrected and imported, with its byte-order mark and leading zeros', async ({
+  site,
+}) => {
+  const { page, get } = await site.signedIn({ roles: ['admin'] });
+  const fileWith = (date: string) =>
+    Buffer.from(
+      `\uFEFFEmployee Number;Full name;E-mail;Company;Valid until;Shift\r\n00417;Zoë Núñez;zoe@example.com;Northline;${date};A\r\n`,
+    );
+  await openAdmin(page, 'People');
+  await tap(page, 'Import people');
+  await upload(page, 'Choose a file', 'staff.csv', 'text/csv', fileWith('01/02/2028'));
+  await expect(shown(page, 'Row 2, Valid until')).toBeVisible();
+  await expect(shown(page, /"01\/02\/2028" is ambiguous/)).toBeVisible();
+  await expect(button(page, 'Import')).toBeHidden();
+
+  await upload(page, 'Choose a file', 'staff.csv', 'text/csv', fileWith('2028-02-01'));
+  await expect(shown(page, 'Ignored columns: Shift')).toBeVisible();
+  expect((await get('/admin/people?search=zoe')).items).toEqual([]);
+  await tap(page, 'Import');
+  await shown(page, 'Imported').waitFor();
+  await tap(page, 'Back');
+  await expect(button(page, /^Zoë Núñez, 00417 · Northline/)).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './utils/no-eval';
 import { registerRootComponent } from 'expo';
 import RootLayout from './app/_layout';
 import './global.css';

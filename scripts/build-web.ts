@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { globSync } from 'tinyglobby';
 import { generateSW } from 'workbox-build';
-import { expo, repository } from './expo';
+import { expo } from './expo';
+import { builtWebApp as dist, repository } from './paths';
 
-const dist = join(repository, 'mobile/dist');
 const stampFile = join(dist, '.sources');
 
 const sources = globSync(['mobile/**', 'domain/src/**', 'package-lock.json', 'scripts/build-web.ts'], {

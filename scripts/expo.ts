@@ -1,8 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
-
-export const repository = fileURLToPath(new URL('..', import.meta.url));
+import { repository } from './paths';
 
 /** Runs Expo's command line in the app's folder, with no call to Expo's own services. */
 export function expo(args: string[], env: NodeJS.ProcessEnv = {}): void {

@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 import { tours } from '../e2e/support/tours';
 import { createDemo } from '../server/src/demo/server';
 import { findChromium, quietBrowser } from './chromium';
-import { repository } from './expo';
+import { builtWebApp, repository } from './paths';
 
 const inDocs = ['home', 'credential', 'declaration-form', 'fatigue', 'verdict-allowed'];
 
@@ -22,7 +22,7 @@ const { values: options } = parseArgs({
 });
 
 const folder = mkdtempSync(join(tmpdir(), 'workplace-screenshots-'));
-const { app } = await createDemo(folder, join(repository, 'mobile/dist'));
+const { app } = await createDemo(folder, builtWebApp);
 const baseURL = await app.listen({ host: '127.0.0.1', port: 0 });
 const browser = await chromium.launch({
   executablePath: findChromium(),

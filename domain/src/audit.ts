@@ -6,6 +6,8 @@ export const auditActions = [
   'declaration_answers_opened',
   'fatigue_exported',
   'access_log_exported',
+  'people_imported',
+  'sign_in_code_issued',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

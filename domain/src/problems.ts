@@ -79,6 +79,30 @@ export const problemMessages = {
   already_decided: 'This has already been decided',
   last_admin: 'The site must keep one active admin. Make someone else an admin first.',
   not_a_photo: 'Use a JPEG, PNG or WebP photo of at most {{limit}} megapixels',
+  https_required: 'This site is served over HTTPS only',
+  wrong_passkey: 'That passkey does not open this account. Sign in with a code instead.',
+  passkey_not_added: 'The passkey could not be added. Try again.',
+  too_many_passkeys: 'You can have at most {{limit}} passkeys. Remove one first.',
+  not_utf8: 'This is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".',
+  no_header:
+    'No header row was found. It needs "Employee number", and columns such as "Full name", "E-mail", "Company" and "Valid until", separated by commas, semicolons or tabs.',
+  quote_unclosed: 'A quotation mark opens here and is not closed, or the row is over 64 KB',
+  column_twice: 'This column means the same as "{{other}}". Remove or rename one of them.',
+  columns_missing: '{{value}} is a new employee number, so the file also needs these columns: {{columns}}',
+  cells_extra:
+    'This row has more cells than the header. Put quotation marks around any text that holds the separator.',
+  date_unreadable: '"{{value}}" is not a date. Write it as YYYY-MM-DD.',
+  date_ambiguous:
+    '"{{value}}" is ambiguous: the day or the month could come first. Write dates as YYYY-MM-DD.',
+  year_short: '"{{value}}" is ambiguous: its year has two digits. Write dates as YYYY-MM-DD.',
+  number_rounded:
+    'The spreadsheet has rounded this to "{{value}}". Format the column as text, and enter it again.',
+  role_unknown:
+    '"{{value}}" is not a role. Use employee, guard or admin; if this column holds job titles, rename it.',
+  also_in_row: '"{{value}}" is also in row {{row}}',
+  email_taken:
+    '{{value}} belongs to employee {{employeeNo}}. If that is the same person, check the number and its leading zeros.',
+  people_changed: 'Someone edited these people meanwhile, so nothing was imported. Try again.',
 } as const;
 
 export type ProblemCode = keyof typeof problemMessages;

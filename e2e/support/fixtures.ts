@@ -4,14 +4,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findChromium, quietBrowser } from '../../scripts/chromium';
-import { repository } from '../../scripts/expo';
+import { builtWebApp } from '../../scripts/paths';
+import type { ServerOptions } from '../../server/src/server';
 import { createStandIn } from '../../server/src/stand-in/server';
 import { FakeCamera } from './camera';
 
-async function startSite(browser: Browser, timeZone: string) {
+export async function startSite(browser: Browser, timeZone: string, options: Partial<ServerOptions> = {}) {
   const server = await createStandIn(timeZone, {
-    webRoot: join(repository, 'mobile/dist'),
+    webRoot: builtWebApp,
     logger: { level: 'error' },
+    ...options,
   });
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
   const pages: Page[] = [];
@@ -58,6 +60,10 @@ async function startSite(browser: Browser, timeZone: string) {
       if (!/^(http:\/\/(127\.0\.0\.1|localhost):|blob:|data:)/.test(request.url()))
         faults.push(`left loopback: ${request.url()}`);
     });
+    context.on(
+      'console',
+      (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),
+    );
     context.on('weberror', (error) => faults.push(String(error.error().stack)));
     const page = await context.newPage();
     pages.push(page);
@@ -121,7 +127,7 @@ export const test = base.extend<{ site: Site }, { camera: FakeCamera }>({
     camera.show();
     const site = await startSite(browser, 'America/Santiago');
     await provide(site);
-    // In every test: no request leaves loopback, and no script error goes uncaught.
+    // In every test: no request leaves loopback, the security policy blocks nothing, and no script error goes uncaught.
     expect(await site.close()).toEqual([]);
   },
 });

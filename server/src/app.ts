@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import { MINUTE } from '@workplace/domain/site-time';
 import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { accessLogRoutes } from './modules/access-log/routes';
@@ -15,6 +16,9 @@ import { fatigueRoutes } from './modules/fatigue/routes';
 import { followUpRoutes } from './modules/follow-ups/routes';
 import { gateRoutes } from './modules/gate/routes';
 import { noticeRoutes } from './modules/notices/routes';
+import type { SiteAddress } from './modules/passkeys/relying-party';
+import { passkeyRoutes } from './modules/passkeys/routes';
+import { peopleImportRoutes } from './modules/people-import/routes';
 import { peopleRoutes } from './modules/people/routes';
 import { photoRoutes } from './modules/photos/routes';
 import { siteRoutes } from './modules/site/routes';
@@ -24,6 +28,8 @@ import { vehicleRoutes } from './modules/vehicles/routes';
 import { Api } from './platform/api';
 import type { Services } from './platform/call';
 import { Refusal, sendError } from './platform/errors';
+import { limitRates } from './platform/rate-limits';
+import { dataHeaders, requireHttps } from './platform/transport';
 import { serveWebApp } from './platform/web-app';
 
 const JSON_LIMIT = 64 * 1024;
@@ -40,6 +46,7 @@ const modules = [
   auditRoutes,
   accessLogRoutes,
   peopleRoutes,
+  peopleImportRoutes,
   bookingRoutes,
   busRoutes,
   courseRoutes,
@@ -52,6 +59,10 @@ const modules = [
 
 export interface AppOptions {
   logger?: FastifyServerOptions['logger'];
+  https?: { cert: Buffer; key: Buffer };
+  /** Whose word is taken for a caller's address, and for whether they used HTTPS. */
+  trustedProxies?: string[];
+  address?: SiteAddress;
   /** The folder of the app's web build. */
   webRoot?: string;
   /** Tells the sign-in screen to look for the demo's routes. */
@@ -71,10 +82,15 @@ function acceptEmptyJson(app: FastifyInstance): void {
 export function buildApp(services: Services, options: AppOptions = {}): FastifyInstance {
   const app = fastify({
     logger: options.logger,
+    https: options.https ?? null,
+    trustProxy: options.trustedProxies ?? false,
+    // Long enough for a 20 MB file on a poor line.
+    requestTimeout: 5 * MINUTE,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_LIMIT,
     frameworkErrors: sendError,
-  });
+  }) as unknown as FastifyInstance;
+  if (options.trustedProxies) requireHttps(app);
   acceptEmptyJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
@@ -98,13 +114,14 @@ export function buildApp(services: Services, options: AppOptions = {}): FastifyI
   void app.register(async (scope) => {
     scope.addHook('onSend', (_request, reply, _payload, done) => {
       // The app sets its clock by this.
-      void reply.header('x-server-time', services.clock.now());
-      if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
+      void reply.headers(dataHeaders).header('x-server-time', services.clock.now());
       done();
     });
     const api = new Api(scope, services);
+    await limitRates(scope);
     scope.get('/openapi.json', { config: { access: 'public' } }, () => app.swagger());
     siteRoutes(api, options.demo ?? false);
+    passkeyRoutes(api, options.address ?? {});
     for (const addRoutes of modules) addRoutes(api);
     options.extraRoutes?.(api);
   });

@@ -99,10 +99,32 @@ export const admin = {
     signOut: {
       label: 'Sign out everywhere',
       question: 'Sign them out everywhere?',
-      text: 'The QR codes on their devices stop working, as is needed for a lost phone. They can sign in again.',
+      text: 'Their passkeys and the QR codes on their devices stop working, as is needed for a lost phone. They can sign in again with a code.',
       confirm: 'Sign them out',
     },
     signedOut: 'They are signed out on every device',
+  },
+  peopleImport: {
+    title: 'Import people',
+    columns:
+      'A CSV file with these columns: employee number, full name, e-mail, company, valid until, and optionally roles.',
+    rules:
+      'People are matched by employee number. A column that is left out changes nothing, and nobody is removed. You see a preview first.',
+    choose: 'Choose a file',
+    sending: 'Sending the file: {{percent}}%',
+    checking: 'Checking the rows…',
+    saving: 'Saving…',
+    preview: 'Preview: nothing is saved yet',
+    confirm: 'Import',
+    done: 'Imported',
+    counts: { created: 'New people', updated: 'Updated', unchanged: 'Unchanged' },
+    ignored: 'Ignored columns: {{columns}}',
+    errors_one: '1 problem, so nothing is imported',
+    errors_other: '{{count}} problems, so nothing is imported',
+    errorsHint: 'Correct the file, and choose it again.',
+    row: 'Row {{row}}',
+    cell: 'Row {{row}}, {{column}}',
+    more: '… and {{count}} more',
   },
   audit: {
     actions: {
@@ -110,6 +132,8 @@ export const admin = {
       declaration_answers_opened: 'Declaration answers opened',
       access_log_exported: 'Access log exported',
       fatigue_exported: 'Fatigue results exported',
+      people_imported: 'People imported',
+      sign_in_code_issued: 'Sign-in code issued on the server',
     },
     by: 'By {{name}}',
     about: 'About {{name}}',

@@ -96,6 +96,8 @@ export const common = {
     no_connection: 'The server cannot be reached. Check your connection and try again.',
     still_waiting: 'The server has not taken it yet. The app keeps trying.',
     file_unreadable: 'The file could not be read. Choose it again.',
+    passkey_not_used: 'No passkey was used. Sign in with a code, then add one in Profile.',
+    passkey_exists: 'This device already has a passkey for your account',
     needs_connection: 'Needs connection',
     not_saved: 'This could not be saved on the phone. Free some storage and try again.',
   },

@@ -78,12 +78,12 @@ export async function readPage<Schema, Table extends keyof Schema, Row extends {
   return toPage(await readAfter(db, select, order, PAGE_SIZE + 1), (row) => sortValue(row, order.by), toItem);
 }
 
-/** Every row from an instant on, a batch at a time, leaving room between batches for the gate's calls. */
+/** Every row from a sort value on, a batch at a time, leaving room between batches for the gate's calls. */
 export async function* readAll<Schema, Table extends keyof Schema, Row extends { id: string }>(
   db: Db,
   select: SelectQueryBuilder<Schema, Table, Row>,
   by: string,
-  from: number,
+  from: number | string,
 ): AsyncGenerator<Row[]> {
   let after: Cursor<unknown> = [from, ''];
   for (;;) {

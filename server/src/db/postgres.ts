@@ -1,8 +1,16 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import { dbOver, StoreUnavailable, type Execute, type Store, type Transaction } from './store';
+import {
+  dbOver,
+  StoreUnavailable,
+  type Execute,
+  type Store,
+  type TableRows,
+  type Transaction,
+} from './store';
 
 const CHANNEL = 'workplace';
 const LOCK = { name: 'lock', text: 'select pg_advisory_xact_lock(hashtextextended($1, 0))' };
@@ -53,6 +61,21 @@ async function transact<Result>(pool: pg.Pool, work: (tx: Transaction) => Promis
   }
 }
 
+async function* snapshot(pool: pg.Pool, tables: TableRows['table'][]): AsyncGenerator<TableRows> {
+  const client = await pool.connect().catch(rethrow);
+  try {
+    await client.query('begin isolation level repeatable read read only');
+    for (const table of tables) {
+      await client.query(`declare "${table}" no scroll cursor for select * from "${table}"`);
+      const fetch = async (): Promise<object[]> =>
+        (await client.query(`fetch ${rowsAtOnce(table)} from "${table}"`)).rows;
+      for (let rows = await fetch(); rows.length > 0; rows = await fetch()) yield { table, rows };
+    }
+  } finally {
+    client.release(true);
+  }
+}
+
 /** Passes every server's wake-ups to this one, and keeps trying while the database is away. */
 function listen(
   config: pg.ClientConfig,
@@ -83,10 +106,10 @@ function listen(
   };
 }
 
-export async function openPostgres(connectionString: string): Promise<Store> {
+export async function openPostgres(connectionString: string, version: number): Promise<Store> {
   const config = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
   const migrator = new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool(config) }) });
-  await migrate(migrator).finally(() => migrator.destroy());
+  await migrate(migrator, version).finally(() => migrator.destroy());
 
   const pool = new pg.Pool({ ...config, max: 16, pipeline: true } as pg.PoolConfig);
   // A dropped connection fails its own queries; unheard, its error event would end the process.
@@ -97,6 +120,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   return {
     read: dbOver(executeOn(pool)),
     write: (work) => transact(pool, work),
+    snapshot: (tables) => snapshot(pool, tables),
     wakeUps,
     async close() {
       await Promise.all([listener.stop(), pool.end()]);

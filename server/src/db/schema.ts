@@ -40,7 +40,18 @@ export interface Tables {
     pushToken: string | null;
     createdAt: number;
   };
-  sessions: { id: string; userId: string; tokenHash: string; expiresAt: number };
+  /** Signing out sets `expiresAt` to 0, and leaves `keptUntil` at the first expiry. */
+  sessions: { id: string; userId: string; tokenHash: string; expiresAt: number; keptUntil: number };
+  passkeys: {
+    id: string;
+    userId: string;
+    credentialId: string;
+    publicKey: string;
+    counter: number;
+    createdAt: number;
+    lastUsedAt: number | null;
+  };
+  passkeyChallenges: { id: string; sessionId: string | null; expiresAt: number };
   signInCodes: {
     emailHash: string;
     codeHash: string;

@@ -1,10 +1,25 @@
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { EventEmitter } from 'node:events';
+import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import { dbOver, type Db, type Execute, type Store, type Transaction } from './store';
+import {
+  dbOver,
+  StoreUnavailable,
+  type Db,
+  type Execute,
+  type Store,
+  type TableRows,
+  type Transaction,
+} from './store';
 
 export const IN_MEMORY = ':memory:';
+
+/** For a command in another process, such as an import, to finish its write. */
+const LONGEST_WAIT = 60_000;
 
 interface Job {
   work: (tx: Transaction) => Promise<unknown>;
@@ -44,6 +59,18 @@ function dbOn(connection: Database.Database): Db {
   });
 }
 
+/** SQLite's own way of waiting would hold up every read too. */
+async function beginWriting(connection: Database.Database): Promise<void> {
+  for (const giveUpAt = Date.now() + LONGEST_WAIT; Date.now() < giveUpAt; await sleep(2)) {
+    try {
+      return void connection.exec('begin immediate');
+    } catch (error) {
+      if (!(error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+    }
+  }
+  throw new StoreUnavailable('Another program is holding the database');
+}
+
 /**
  * Writes that arrive together share one commit, and so one fsync. Each runs alone in its
  * own savepoint, and none is answered until the commit is on disk.
@@ -79,7 +106,7 @@ function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Stor
     const jobs = waiting;
     waiting = [];
     try {
-      connection.exec('begin immediate');
+      await beginWriting(connection);
       const answers: (() => void)[] = [];
       for (const job of jobs) answers.push(await runJob(job));
       connection.exec('commit');
@@ -100,8 +127,35 @@ function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Stor
     });
 }
 
-export async function openSqlite(file: string): Promise<Store> {
-  const writer = new Database(file);
+async function* snapshot(file: string, tables: TableRows['table'][]): AsyncGenerator<TableRows> {
+  const connection = new Database(file, { readonly: true });
+  try {
+    connection.exec('begin');
+    for (const table of tables) {
+      let rows: object[] = [];
+      for (const row of connection.prepare<[], object>(`select * from "${table}"`).iterate()) {
+        if (rows.push(row) < rowsAtOnce(table)) continue;
+        yield { table, rows };
+        rows = [];
+      }
+      if (rows.length > 0) yield { table, rows };
+    }
+  } finally {
+    connection.close();
+  }
+}
+
+/** SQLite gives its log files the same permissions. */
+function makePrivate(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  // Closing a file drops this process's locks on it, so one that exists is not opened.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  chmodSync(file, 0o600);
+}
+
+export async function openSqlite(file: string, version: number): Promise<Store> {
+  if (file !== IN_MEMORY) makePrivate(file);
+  const writer = new Database(file, { timeout: LONGEST_WAIT });
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
@@ -109,9 +163,18 @@ export async function openSqlite(file: string): Promise<Store> {
   writer.pragma('secure_delete = ON');
   // Savepoint journals are never needed after a crash.
   writer.pragma('temp_store = MEMORY');
-  await migrate(new Kysely({ dialect: new SqliteDialect({ database: writer }) }));
+  try {
+    // One transaction is both the lock and what keeps a crash from leaving half a schema.
+    writer.exec('begin immediate');
+    await migrate(new Kysely({ dialect: new SqliteDialect({ database: writer }) }), version);
+    writer.exec('commit');
+  } catch (error) {
+    writer.close();
+    throw error;
+  }
   // Gives the planner statistics for any table that has grown.
   writer.pragma('optimize = 0x10002');
+  writer.pragma('busy_timeout = 0');
 
   const reader = file === IN_MEMORY ? writer : new Database(file, { readonly: true });
   const wakeUps = new EventEmitter().setMaxListeners(0);
@@ -119,6 +182,7 @@ export async function openSqlite(file: string): Promise<Store> {
   return {
     read: dbOn(reader),
     write,
+    snapshot: (tables) => snapshot(file, tables),
     wakeUps,
     async close() {
       await write(async () => {});

@@ -1,5 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import { toStatement, type Runnable, type Statement } from './query';
+import type { Tables } from './schema';
 
 export interface Db {
   all<Row>(runnable: Runnable<Row>): Promise<Row[]>;
@@ -15,11 +16,18 @@ export interface Transaction extends Db {
   wake(topic: string): void;
 }
 
+export interface TableRows {
+  table: keyof Tables;
+  rows: object[];
+}
+
 export interface Store {
   /** Sees committed data only. */
   read: Db;
-  /** Resolves once the work is on disk; undoes all of it if it throws. Await only `tx` inside. */
+  /** Resolves once the work is on disk; undoes all of it if it throws. Other writes may wait for it, so await nothing slow inside. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Every row of these tables as they stood at one instant, a batch at a time. */
+  snapshot(tables: (keyof Tables)[]): AsyncIterable<TableRows>;
   wakeUps: EventEmitter;
   close(): Promise<void>;
 }
@@ -37,3 +45,8 @@ export function dbOver(execute: Execute): Db {
 
 /** The database cannot be reached; the same call may succeed later. */
 export class StoreUnavailable extends Error {}
+
+/** Whether a statement broke a unique index. */
+export function isDuplicate(error: unknown): boolean {
+  return /^(23505|SQLITE_CONSTRAINT_UNIQUE)$/.test((error as { code?: string }).code ?? '');
+}

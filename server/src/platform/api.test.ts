@@ -7,12 +7,13 @@ import { buildApp } from '../app';
 /** Who may call what. A route that no line covers fails the test, so none is left open by accident. */
 const expectedAccess: [RegExp, string][] = [
   [/^GET \/(health|openapi\.json)$/, 'public'],
-  [/^POST \/auth\/code\/(request|verify)$/, 'public'],
+  [/^POST \/auth\/(code\/(request|verify)|passkey\/(options|verify))$/, 'public'],
+  [/^GET \/\.well-known\//, 'public'],
   [/^(GET \/(me|site)|POST \/auth\/sign-out)$/, 'signed-in'],
   [/^\w+ \/(credential|declarations|activity|fatigue)\b/, 'employee'],
   [/^(\w+ \/notices\b|PUT \/me\/push-token$)/, 'signed-in'],
   [/^\w+ \/(bookings|courses|routes|trips|surveys|vehicles)\b/, 'employee'],
-  [/^\w+ \/(tickets|deletion-requests|photos)\b/, 'signed-in'],
+  [/^\w+ \/(tickets|deletion-requests|photos|passkeys)\b/, 'signed-in'],
   [/^\w+ \/scans?\b/, 'guard'],
   [/^\w+ \/admin\//, 'admin'],
 ];

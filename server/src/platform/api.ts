@@ -26,6 +26,13 @@ type Handler<Call, Body, Query, Answer> = (
   input: Input<Body, Query>,
 ) => Promise<NoInfer<Answer>> | NoInfer<Answer>;
 
+type Prepare<Body, Query, Answer> = Handler<
+  ReadCall,
+  Body,
+  Query,
+  (call: WriteCall) => Promise<Answer> | Answer
+>;
+
 export interface FileAnswer {
   type: string;
   content: Buffer | Readable;
@@ -129,34 +136,47 @@ export class Api {
     );
   }
 
-  /** A write whose body is a file. `prepare` does the slow work outside the transaction, and gives what to do inside it. */
+  /** A write whose `prepare` does slow work outside the transaction, and gives what to do inside it. */
+  writeAfter<Body, Query, Answer>(
+    method: 'POST' | 'PUT',
+    url: string,
+    access: Exclude<Access, 'public'>,
+    spec: Spec<Body, Query, Answer>,
+    prepare: Prepare<Body, Query, Answer>,
+  ): void {
+    this.add(method, url, access, spec, (request) => this.commitAfter(request, spec, prepare));
+  }
+
+  /** The same, for a body that is a file. */
   upload<Query, Answer>(
     method: 'POST' | 'PUT',
     url: string,
     access: Exclude<Access, 'public'>,
     spec: Spec<never, Query, Answer> & { limit: number },
-    prepare: Handler<ReadCall, Buffer, Query, (call: WriteCall) => Promise<Answer> | Answer>,
+    prepare: Prepare<Buffer, Query, Answer>,
   ): void {
     void this.app.register(async (scope) => {
       // Clients label files freely, so the content alone decides.
       scope.removeAllContentTypeParsers();
       scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, file, done) => done(null, file));
-      const respond = async (request: FastifyRequest): Promise<string> => {
+      const respond = (request: FastifyRequest): Promise<string> => {
         request.body ??= Buffer.alloc(0);
-        return this.commit(request, spec, await prepare(this.readCall(request), inputOf(request)));
+        return this.commitAfter(request, spec, prepare);
       };
       scope.route({ ...jsonRoute(method, url, access, spec, respond), bodyLimit: spec.limit });
     });
   }
 
-  /** A POST that stores nothing. It needs no transaction, and its answer may hold secrets that must not be kept for a repeat. */
+  /** A POST whose answer holds a secret or works once, and so must not be kept for a repeat. */
   compute<Answer>(
     url: string,
     access: Exclude<Access, 'public'>,
     spec: Spec<never, never, Answer>,
-    handle: (call: ReadCall) => NoInfer<Answer>,
+    handle: Handler<ReadCall, never, never, Answer>,
   ): void {
-    this.add('POST', url, access, spec, async (request) => serialise(spec, handle(this.readCall(request))));
+    this.add('POST', url, access, spec, async (request) =>
+      serialise(spec, await handle(this.readCall(request), inputOf(request))),
+    );
   }
 
   /** A GET that answers with a file. */
@@ -189,6 +209,14 @@ export class Api {
         return { answer: serialise(spec, value), about };
       });
     });
+  }
+
+  private async commitAfter<Body, Query, Answer>(
+    request: FastifyRequest,
+    spec: Spec<unknown, unknown, Answer>,
+    prepare: Prepare<Body, Query, Answer>,
+  ): Promise<string> {
+    return this.commit(request, spec, await prepare(this.readCall(request), inputOf(request)));
   }
 
   private add(...route: Parameters<typeof jsonRoute>): void {

@@ -6,13 +6,18 @@ export interface Job {
 }
 
 /** Runs `work` again and again, never twice at once. Every server runs every job, so `work` must claim what it takes. */
-export function startJob(log: FastifyBaseLogger, name: string, work: () => Promise<void>, every = 1000): Job {
+export function startJob(
+  log: FastifyBaseLogger,
+  name: string,
+  work: (stopping: AbortSignal) => Promise<void>,
+  every = 1000,
+): Job {
   let running: Promise<void> | undefined;
-  let stopped = false;
+  const stopping = new AbortController();
 
   function runNow(): void {
-    if (stopped) return;
-    running ??= work()
+    if (stopping.signal.aborted) return;
+    running ??= work(stopping.signal)
       .catch((error: Error) => log.error({ job: name, stack: error.stack }, 'job failed'))
       .finally(() => (running = undefined));
   }
@@ -21,7 +26,7 @@ export function startJob(log: FastifyBaseLogger, name: string, work: () => Promi
   return {
     runNow,
     async stop() {
-      stopped = true;
+      stopping.abort();
       clearInterval(timer);
       await running;
     },

@@ -2,9 +2,11 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { extname } from 'node:path';
 import { Refusal } from './errors';
+import { protectPages } from './transport';
 
 /** Serves the app's web build under /app/. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  protectPages(app);
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true, cacheControl: false });
   const schema = { hide: true };
   for (const url of ['/', '/app']) app.get(url, { schema }, (_, reply) => reply.redirect('/app/'));

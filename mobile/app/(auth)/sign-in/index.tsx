@@ -14,12 +14,12 @@ export default function SignInScreen({ lost, onToken }: SignedOutProps): ReactEl
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [email, setEmail] = useState('');
-  const [codeSent, setCodeSent] = useState(false);
+  const [code, setCode] = useState<'mailed' | 'in hand'>();
 
-  const step = codeSent ? (
-    <CodeStep email={email} onToken={onToken} onBack={() => setCodeSent(false)} />
+  const step = code ? (
+    <CodeStep email={email} mailed={code === 'mailed'} onToken={onToken} onBack={() => setCode(undefined)} />
   ) : (
-    <EmailStep email={email} onChange={setEmail} onSent={() => setCodeSent(true)} />
+    <EmailStep email={email} onChange={setEmail} onCode={setCode} onToken={onToken} />
   );
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -33,7 +33,7 @@ export default function SignInScreen({ lost, onToken }: SignedOutProps): ReactEl
           className="gap-3 rounded-t-panel bg-white px-6 pt-6 column"
           style={{ paddingBottom: bottom + 24 }}
         >
-          {lost && !codeSent && <Callout tone="caution" title={failureText(lost)} />}
+          {lost && !code && <Callout tone="caution" title={failureText(lost)} />}
           {serverUrl ? (
             step
           ) : (

@@ -42,6 +42,12 @@ export default function ProfileScreen(): ReactElement {
       <NoticeSwitches />
       <UnlockSwitch />
       <ListRow
+        icon="key-outline"
+        title={t('passkeys.title')}
+        lines={[t('passkeys.line')]}
+        onPress={() => go.to('Passkeys')}
+      />
+      <ListRow
         icon="help-buoy-outline"
         title={t('support.title')}
         lines={[t('profile.supportLine')]}

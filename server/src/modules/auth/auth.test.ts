@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@workplace/domain/site-time';
 import { expect, onTestFinished, test } from 'vitest';
 import { atOnce, openSite } from '../../../test/site';
 import { startSmtp } from '../../../test/smtp';
-import { smtpMailer } from '../../platform/mail';
+import { smtpMailer, smtpOptions } from '../../platform/mail';
 
 const email = 'ana@example.com';
 
@@ -36,7 +36,7 @@ test('a code asked for in any letter case signs in, once', async () => {
 test('the code travels through a real SMTP server', async () => {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
-  const site = await openSite({ mailer: smtpMailer(smtp.url, 'site@example.com') });
+  const site = await openSite({ mailer: smtpMailer(smtpOptions(smtp.url), 'site@example.com') });
   await site.person({ email });
   await site.client().post('/auth/code/request', { email });
   await expect.poll(() => smtp.received, { timeout: 10_000 }).toHaveLength(1);

@@ -2,12 +2,13 @@ import { MINUTE } from '@workplace/domain/site-time';
 import { randomInt } from 'node:crypto';
 import { insertRow, query } from '../../db/query';
 import type { Tables } from '../../db/schema';
-import type { Transaction } from '../../db/store';
+import type { Store, Transaction } from '../../db/store';
 import type { Services } from '../../platform/call';
 import { Refusal } from '../../platform/errors';
 import type { Mail } from '../../platform/mail';
 import type { Site } from '../site/service';
 import { startSession } from './sessions';
+import { audit } from '../audit/service';
 
 const CODE_LIFE = 10 * MINUTE;
 const TRIES = 5;
@@ -36,31 +37,54 @@ function userByEmail(db: Transaction, email: string): Promise<{ id: string; acti
   return db.first(query.selectFrom('users').select(['id', 'active']).where('email', '=', email));
 }
 
-/** Does the same work for every address, and gives the mail to send only where there is an account. */
-export async function requestCode({ store, clock, site }: Services, email: string): Promise<Mail | null> {
-  const now = clock.now();
+/** Replaces any earlier code for the address. */
+async function storeCode(
+  db: Transaction,
+  site: Site,
+  email: string,
+  now: number,
+  mostRequests: number,
+): Promise<string> {
   const emailHash = hashAddress(site, email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const { siteName } = await site.settings();
+  const earlier = await lockedCode(db, emailHash);
+  const window =
+    earlier && earlier.windowEndsAt > now ? earlier : { requests: 0, windowEndsAt: now + WINDOW };
+  if (window.requests >= mostRequests) throw new Refusal(429, 'too_many_requests');
+  if (earlier) await forgetCode(db, emailHash);
+  await db.run(
+    insertRow('signInCodes', {
+      emailHash,
+      codeHash: hashCode(site, email, code),
+      triesLeft: TRIES,
+      expiresAt: now + CODE_LIFE,
+      requests: window.requests + 1,
+      windowEndsAt: window.windowEndsAt,
+    }),
+  );
+  return code;
+}
 
-  const user = await store.write(async (db) => {
-    const earlier = await lockedCode(db, emailHash);
-    const window =
-      earlier && earlier.windowEndsAt > now ? earlier : { requests: 0, windowEndsAt: now + WINDOW };
-    if (window.requests >= REQUESTS_A_WINDOW) throw new Refusal(429, 'too_many_requests');
-    await forgetCode(db, emailHash);
-    await db.run(
-      insertRow('signInCodes', {
-        emailHash,
-        codeHash: hashCode(site, email, code),
-        triesLeft: TRIES,
-        expiresAt: now + CODE_LIFE,
-        requests: window.requests + 1,
-        windowEndsAt: window.windowEndsAt,
-      }),
-    );
-    return userByEmail(db, email);
+/** For whoever runs the server to pass on. It helps also someone who has used up their requests waiting for mail. */
+export function issueCodeByHand(store: Store, site: Site, email: string, now: number): Promise<string> {
+  return store.write(async (db) => {
+    const user = await userByEmail(db, email);
+    if (!user?.active) throw new Error(`No enabled account has the address ${email}.`);
+    await audit(db, { action: 'sign_in_code_issued', actorId: null, aboutUserId: user.id, at: now });
+    return storeCode(db, site, email, now, Infinity);
   });
+}
+
+/** Does the same work for every address, and gives the mail to send only where there is an account. */
+export async function requestCode({ store, clock, site }: Services, email: string): Promise<Mail | null> {
+  const { siteName } = await site.settings();
+  const [code, user] = await store.write(
+    async (db) =>
+      [
+        await storeCode(db, site, email, clock.now(), REQUESTS_A_WINDOW),
+        await userByEmail(db, email),
+      ] as const,
+  );
   if (!user) return null;
   const text = `Your sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this message.\n`;
   return { to: email, subject: `Your sign-in code for ${siteName}`, text };

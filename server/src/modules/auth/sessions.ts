@@ -29,8 +29,9 @@ function hashOf(token: string): string {
 export async function startSession(db: Transaction, userId: string, now: number): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const id = randomBytes(SESSION_BYTES).toString('hex');
+  const expiresAt = now + SESSION_LIFE;
   await db.run(
-    insertRow('sessions', { id, userId, tokenHash: hashOf(token), expiresAt: now + SESSION_LIFE }),
+    insertRow('sessions', { id, userId, tokenHash: hashOf(token), expiresAt, keptUntil: expiresAt }),
   );
   return token;
 }
@@ -40,7 +41,9 @@ export async function endSession({ db, sessionId }: WriteCall): Promise<void> {
   await db.run(query.updateTable('sessions').set({ expiresAt: 0 }).where('id', '=', sessionId));
 }
 
+/** Passkeys go too, or whoever holds the lost phone could sign in again. */
 export async function endSessionsOf(db: Transaction, userId: string): Promise<void> {
+  await db.run(query.deleteFrom('passkeys').where('userId', '=', userId));
   await db.run(query.updateTable('sessions').set({ expiresAt: 0 }).where('userId', '=', userId));
 }
 

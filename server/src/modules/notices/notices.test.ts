@@ -7,7 +7,7 @@ import { postgresUrl } from '../../../test/database';
 import { startServe } from '../../../test/process';
 import { atOnce, openSite } from '../../../test/site';
 import { startSmtp } from '../../../test/smtp';
-import { smtpMailer } from '../../platform/mail';
+import { smtpMailer, smtpOptions } from '../../platform/mail';
 
 const patiently = { timeout: 15_000 };
 
@@ -65,7 +65,9 @@ test('reading is one’s own affair, and a former admin no longer sees who was t
 
 test('with the mail server down the notice is in the inbox, and the mail follows when it is back', async () => {
   const port = await getPort({ host: '127.0.0.1' });
-  const site = await openSite({ mailer: smtpMailer(`smtp://127.0.0.1:${port}`, 'site@example.com') });
+  const site = await openSite({
+    mailer: smtpMailer(smtpOptions(`smtp://127.0.0.1:${port}`), 'site@example.com'),
+  });
   const [worker, admin] = [await site.person(), await site.admin()];
   expect((await worker.post('/fatigue', assessment(14))).status).toBe(200);
   expect(await admin.items('/notices')).toHaveLength(1);

@@ -37,6 +37,12 @@ export default function PeopleScreen(): ReactElement {
           label={t('people.titles.add')}
           onPress={() => go.to('PersonForm', NEW)}
         />
+        <Button
+          kind="secondary"
+          icon="cloud-upload-outline"
+          label={t('peopleImport.title')}
+          onPress={() => go.to('PeopleImport')}
+        />
       </SideBySide>
       <TextField
         label={t('people.search')}

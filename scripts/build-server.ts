@@ -1,0 +1,26 @@
+// Bundles the `workplace` command into one file, with every library but the two that hold native code.
+import { build } from 'esbuild';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { dependencies } from '../package.json';
+import { builtCommand, repository } from './paths';
+
+const { outputFiles } = await build({
+  entryPoints: [join(repository, 'server/src/cli/main.ts')],
+  bundle: true,
+  write: false,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  external: [...Object.keys(dependencies), 'pg-native'],
+  // Libraries written as CommonJS still call `require` for Node's own modules.
+  banner: {
+    js: `#!/usr/bin/env node\nimport { createRequire as requireFor } from 'node:module';\nconst require = requireFor(import.meta.url);`,
+  },
+});
+
+// Swapped in whole, since another command may be starting from it.
+const partial = `${builtCommand}.${process.pid}`;
+mkdirSync(dirname(builtCommand), { recursive: true });
+writeFileSync(partial, outputFiles[0]?.contents ?? '', { mode: 0o755 });
+renameSync(partial, builtCommand);

@@ -3,10 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { openStore } from '../src/db/open';
 import { query } from '../src/db/query';
+import { runOnPostgres } from '../../scripts/postgres';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
@@ -16,19 +16,13 @@ export function scratchFolder() {
   return folder;
 }
 
-async function administer(statement: string) {
-  const client = new pg.Client(postgresUrl);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
 /** A SQLite file, or a PostgreSQL database when the suite runs there. It goes when the test ends. */
 export async function emptyDatabase() {
   if (!postgresUrl) return join(scratchFolder(), 'site.sqlite');
   const url = new URL(postgresUrl);
   const name = `test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
-  onTestFinished(() => administer(`drop database ${name} with (force)`));
+  await runOnPostgres(postgresUrl, `create database ${name}`);
+  onTestFinished(() => runOnPostgres(postgresUrl, `drop database ${name} with (force)`));
   url.pathname = name;
   return url.href;
 }

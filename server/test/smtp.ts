@@ -2,16 +2,23 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+interface Received {
+  to: string[];
+  raw: string;
+}
+
 /** A real SMTP server on loopback, which keeps what it receives. */
-export async function startSmtp(port = 0) {
-  const received: { to: string[]; raw: string }[] = [];
+export async function startSmtp(port = 0, onMail?: (mail: Received) => void) {
+  const received: Received[] = [];
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
     async onData(stream, session, done) {
-      received.push({ to: session.envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+      const mail = { to: session.envelope.rcptTo.map(({ address }) => address), raw: await text(stream) };
+      received.push(mail);
+      onMail?.(mail);
       done();
     },
   });

@@ -49,3 +49,10 @@ test('dates and times agree with the platform’s, and every instant lies within
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test('an instant is written as the platform writes it', () => {
+  fc.assert(
+    fc.property(fc.date({ noInvalidDate: true }), (date) => iso(date.getTime()) === date.toISOString()),
+    { seed: 1, numRuns: 2000 },
+  );
+});

@@ -45,8 +45,19 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const dayTexts = new Map<number, string>();
+const padded = (value: number, digits = 2): string => String(Math.floor(value)).padStart(digits, '0');
+
+/** Gives what `toISOString` does, in a fraction of its time: a list holds thirty of these. */
 export function iso(at: number): string {
-  return new Date(at).toISOString();
+  const day = Math.floor(at / DAY);
+  let dayText = dayTexts.get(day);
+  if (!dayText) {
+    if (dayTexts.size > 4096) dayTexts.clear();
+    dayTexts.set(day, (dayText = new Date(day * DAY).toISOString().slice(0, -13)));
+  }
+  const time = at - day * DAY;
+  return `${dayText}${padded(time / HOUR)}:${padded((time / MINUTE) % 60)}:${padded((time / SECOND) % 60)}.${padded(time % SECOND, 3)}Z`;
 }
 
 export function siteDate(at: number, timeZone: string): string {

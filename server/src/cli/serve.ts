@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { hasPeople } from '../modules/site/set-up';
 import { systemClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
@@ -19,7 +20,8 @@ export async function serve(): Promise<void> {
       database,
       clock: systemClock,
       mailer: smtpMailer(smtpOptions(config.SMTP_URL), config.MAIL_FROM),
-      logger: { level: config.LOG_LEVEL },
+      // Written beside the work, not in its way. What is left is flushed at exit.
+      logger: { level: config.LOG_LEVEL, stream: destination({ sync: false }) },
       webRoot,
       https: cert && key && { cert, key },
       trustedProxies: config.TRUSTED_PROXIES,

@@ -5,6 +5,7 @@ import * as fatigue from './migrations/003-fatigue';
 import * as notices from './migrations/004-notices';
 import * as modules from './migrations/005-modules';
 import * as passkeys from './migrations/006-passkeys';
+import * as coveringIndexes from './migrations/007-covering-indexes';
 
 /** A released migration is never edited; a change to the schema is a new entry. */
 const migrations: [string, Migration][] = [
@@ -14,6 +15,7 @@ const migrations: [string, Migration][] = [
   ['004-notices', notices],
   ['005-modules', modules],
   ['006-passkeys', passkeys],
+  ['007-covering-indexes', coveringIndexes],
 ];
 
 /** A schema's version is the number of migrations that made it. */

@@ -39,7 +39,7 @@ export function toPage<Row extends { id: string }, Item>(
 ): Page<Item> {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(toItem),
+    items: rows.slice(0, PAGE_SIZE).map((row) => toItem(row)),
     nextCursor: last ? Buffer.from(JSON.stringify([keyOf(last), last.id])).toString('base64url') : null,
   };
 }

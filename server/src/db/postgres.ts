@@ -3,63 +3,9 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import {
-  dbOver,
-  StoreUnavailable,
-  type Execute,
-  type Store,
-  type TableRows,
-  type Transaction,
-} from './store';
-
-const CHANNEL = 'workplace';
-const LOCK = { name: 'lock', text: 'select pg_advisory_xact_lock(hashtextextended($1, 0))' };
-
-// Instants, counts and sums all fit in a double.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-function rethrow(error: unknown): never {
-  // Classes 08, 53 and 57 are a lost connection, exhausted resources and a shutdown.
-  const queryAtFault = error instanceof pg.DatabaseError && !/^(08|53|57)/.test(error.code ?? '');
-  throw queryAtFault ? error : new StoreUnavailable('PostgreSQL cannot be reached', { cause: error });
-}
-
-function executeOn(client: pg.Pool | pg.PoolClient): Execute {
-  return ({ sql, parameters, name }) =>
-    client
-      .query({ text: sql, values: parameters as unknown[], name })
-      .then(({ rows, rowCount }) => ({ rows, changed: rowCount ?? 0 }), rethrow);
-}
-
-async function transact<Result>(pool: pg.Pool, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-  const client = await pool.connect().catch(rethrow);
-  // The connection is pipelined and runs statements in order, so those with no result are not waited for.
-  const sent: Promise<unknown>[] = [];
-  const send = (statement: pg.QueryConfig): void => {
-    const answer = client.query(statement);
-    answer.catch(() => {});
-    sent.push(answer);
-  };
-  try {
-    send({ text: 'begin' });
-    const result = await work({
-      ...dbOver(executeOn(client)),
-      lock: (name) => send({ ...LOCK, values: [name] }),
-      wake: (topic) => send({ text: 'select pg_notify($1, $2)', values: [CHANNEL, topic] }),
-    });
-    send({ text: 'commit' });
-    await Promise.all(sent).catch(rethrow);
-    client.release();
-    return result;
-  } catch (error) {
-    await client.query('rollback').then(
-      () => client.release(),
-      () => client.release(true),
-    );
-    throw error;
-  }
-}
+import { CHANNEL, transact } from './postgres-transaction';
+import { readerOn, rethrow } from './postgres-wire';
+import { dbOver, type Store, type TableRows } from './store';
 
 async function* snapshot(pool: pg.Pool, tables: TableRows['table'][]): AsyncGenerator<TableRows> {
   const client = await pool.connect().catch(rethrow);
@@ -117,9 +63,10 @@ export async function openPostgres(connectionString: string, version: number): P
   const wakeUps = new EventEmitter().setMaxListeners(0);
   const listener = listen(config, wakeUps);
   await listener.ready;
+  const read = readerOn(pool);
   return {
-    read: dbOver(executeOn(pool)),
-    write: (work) => transact(pool, work),
+    read: dbOver(read),
+    write: (work) => transact(pool, read, work),
     snapshot: (tables) => snapshot(pool, tables),
     wakeUps,
     async close() {

@@ -23,6 +23,8 @@ export interface Statement<Row> {
   parameters: readonly unknown[];
   /** Set when the text is fixed, so that the database may keep its plan. */
   name?: string;
+  /** Its rows are fetched as one JSON text, which is far quicker than cell by cell. So it cannot select bytes. */
+  asJson?: boolean;
   /** Never set; it carries the type of a row. */
   row?: Row;
 }
@@ -45,9 +47,11 @@ export function prepared<Args extends object, Row>(
   const placeholders = new Proxy({} as Args, { get: (_, key: string): symbol => Symbol(key) });
   const { sql, parameters } = build(placeholders).compile();
   const name = `q${preparedCount++}`;
+  const asJson = sql.startsWith('select');
   return (args) => ({
     sql,
     name,
+    asJson,
     parameters: parameters.map((each) =>
       typeof each === 'symbol' ? args[each.description as keyof Args] : each,
     ),

@@ -6,15 +6,9 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import {
-  dbOver,
-  StoreUnavailable,
-  type Db,
-  type Execute,
-  type Store,
-  type TableRows,
-  type Transaction,
-} from './store';
+import { toStatement } from './query';
+import { groupReads, runnerOn } from './sqlite-statements';
+import { dbOver, StoreUnavailable, type Store, type TableRows, type Transaction } from './store';
 
 export const IN_MEMORY = ':memory:';
 
@@ -25,38 +19,6 @@ interface Job {
   work: (tx: Transaction) => Promise<unknown>;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
-}
-
-type Run = (parameters: readonly unknown[]) => Awaited<ReturnType<Execute>>;
-
-function prepare(connection: Database.Database, sql: string): Run {
-  const statement = connection.prepare<unknown[], unknown[]>(sql.replace(/\$\d+/g, '?'));
-  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
-
-  // Copying one blank row is quicker than having the driver build each object.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
-  function toRow(values: unknown[]): object {
-    const row = { ...blank };
-    names.forEach((name, position) => (row[name] = values[position]));
-    return row;
-  }
-  return (parameters) => {
-    const rows = statement.all(parameters).map(toRow);
-    return { rows, changed: rows.length };
-  };
-}
-
-function dbOn(connection: Database.Database): Db {
-  const kept = new Map<string, Run>();
-  return dbOver(async ({ sql, parameters, name }) => {
-    const run = (name && kept.get(name)) || prepare(connection, sql);
-    if (name) kept.set(name, run);
-    return run(parameters);
-  });
 }
 
 /** SQLite's own way of waiting would hold up every read too. */
@@ -76,7 +38,9 @@ async function beginWriting(connection: Database.Database): Promise<void> {
  * own savepoint, and none is answered until the commit is on disk.
  */
 function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Store['write'] {
-  const db = dbOn(connection);
+  const execute = runnerOn(connection);
+  const { all, first, run } = dbOver(async (statement) => execute(statement));
+  const defer: Transaction['defer'] = (write) => void execute(toStatement(write));
   const savepoint = connection.prepare('savepoint job');
   const release = connection.prepare('release job');
   let waiting: Job[] = [];
@@ -88,7 +52,14 @@ function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Stor
     savepoint.run();
     try {
       // SQLite has one writer at a time, so every lock is already held.
-      const result = await job.work({ ...db, lock: () => {}, wake: (topic) => topics.push(topic) });
+      const result = await job.work({
+        all,
+        first,
+        run,
+        defer,
+        lock: () => {},
+        wake: (topic) => topics.push(topic),
+      });
       release.run();
       return () => {
         job.resolve(result);
@@ -158,6 +129,8 @@ export async function openSqlite(file: string, version: number): Promise<Store> 
   const writer = new Database(file, { timeout: LONGEST_WAIT });
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
+  // A page that many commits touch is then copied into the file once.
+  writer.pragma('wal_autocheckpoint = 2000');
   writer.pragma('foreign_keys = ON');
   // An erased person must not linger in the file's free pages.
   writer.pragma('secure_delete = ON');
@@ -180,7 +153,7 @@ export async function openSqlite(file: string, version: number): Promise<Store> 
   const wakeUps = new EventEmitter().setMaxListeners(0);
   const write = groupCommit(writer, wakeUps);
   return {
-    read: dbOn(reader),
+    read: dbOver(groupReads(writer, reader)),
     write,
     snapshot: (tables) => snapshot(file, tables),
     wakeUps,

@@ -10,6 +10,8 @@ export interface Db {
 }
 
 export interface Transaction extends Db {
+  /** A write that is not waited for. Those in a row may run as one statement, so they must not touch the same row. */
+  defer(write: Runnable<unknown>): void;
   /** Later statements wait until no other transaction holds `name`, on any server. Held until the end. */
   lock(name: string): void;
   /** Emits `topic` on every server's `wakeUps` once this transaction has committed. */
@@ -48,5 +50,5 @@ export class StoreUnavailable extends Error {}
 
 /** Whether a statement broke a unique index. */
 export function isDuplicate(error: unknown): boolean {
-  return /^(23505|SQLITE_CONSTRAINT_UNIQUE)$/.test((error as { code?: string }).code ?? '');
+  return /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/.test((error as { code?: string }).code ?? '');
 }

@@ -193,7 +193,7 @@ export class Api {
   }
 
   private readCall(request: FastifyRequest): ReadCall {
-    return { ...request.caller, db: this.services.store.read };
+    return { db: this.services.store.read, ...request.caller };
   }
 
   private commit<Answer>(
@@ -201,13 +201,14 @@ export class Api {
     spec: Spec<unknown, unknown, Answer>,
     work: (call: WriteCall) => Promise<Answer> | Answer,
   ): Promise<string> {
-    return this.services.store.write((db) => {
-      const call = { ...request.caller, db, idempotencyKey: idempotencyKeyOf(request) };
-      return answerOnce(call, `${request.method} ${request.url}`, async () => {
+    return answerOnce(this.services.store, request.caller, {
+      target: `${request.method} ${request.url}`,
+      key: idempotencyKeyOf(request),
+      async work(call) {
         const value = await work(call);
         const about = spec.about?.(value) ?? (value as { userId?: string | null }).userId ?? null;
         return { answer: serialise(spec, value), about };
-      });
+      },
     });
   }
 

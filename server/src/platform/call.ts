@@ -15,7 +15,7 @@ export interface Services {
 
 /** Who is calling, and the site as it stood when they did. */
 export interface Caller {
-  user: User;
+  user: Pick<User, 'id' | 'roles'>;
   sessionId: string;
   settings: Settings;
   now: number;

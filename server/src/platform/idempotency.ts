@@ -1,6 +1,9 @@
 import { insertRow, prepared, query } from '../db/query';
-import type { WriteCall } from './call';
+import { isDuplicate, type Store } from '../db/store';
+import type { Caller, WriteCall } from './call';
 import { Refusal } from './errors';
+
+const TRIES = 3;
 
 const earlierAnswer = prepared((args: { userId: string; key: string }) =>
   query
@@ -10,25 +13,53 @@ const earlierAnswer = prepared((args: { userId: string; key: string }) =>
     .where('key', '=', args.key),
 );
 
-/** Does the work once a person and key. The answer is kept in the work's own transaction, so both last or neither. */
+interface Write {
+  /** The method and URL. */
+  target: string;
+  key: string | null;
+  work(call: WriteCall): Promise<{ answer: string; about: string | null }>;
+}
+
+/**
+ * Commits the work once a person and key. The answer is kept in the work's own transaction, so both last
+ * or neither. Repeats are rare, so one is not looked for first: it runs, clashes with the kept answer and is undone.
+ */
 export async function answerOnce(
-  call: WriteCall,
-  target: string,
-  work: () => Promise<{ answer: string; about: string | null }>,
+  store: Store,
+  caller: Caller,
+  { target, key, work }: Write,
 ): Promise<string> {
-  const { db, idempotencyKey: key } = call;
-  if (key === null) return (await work()).answer;
-
-  const userId = call.user.id;
-  db.lock(`key ${userId} ${key}`);
-  const earlier = await db.first(earlierAnswer({ userId, key }));
-  if (earlier && earlier.target !== target) throw new Refusal(409, 'key_reused');
-  if (earlier) return earlier.answer;
-
-  const { answer, about } = await work();
-  const aboutUserId = about === userId ? null : about;
-  await db.run(
-    insertRow('idempotencyKeys', { userId, key, target, answer, aboutUserId, createdAt: call.now }),
-  );
-  return answer;
+  const { user, sessionId, settings, now, today } = caller;
+  const userId = user.id;
+  for (let tries = 1; ; tries++) {
+    try {
+      return await store.write(async (db) => {
+        const { answer, about } = await work({
+          user,
+          sessionId,
+          settings,
+          now,
+          today,
+          db,
+          idempotencyKey: key,
+        });
+        const aboutUserId = about === userId ? null : about;
+        if (key !== null)
+          db.defer(
+            insertRow('idempotencyKeys', { userId, key, target, answer, aboutUserId, createdAt: now }),
+          );
+        return answer;
+      });
+    } catch (error) {
+      const clashed = isDuplicate(error);
+      const earlier =
+        key !== null &&
+        (clashed || error instanceof Refusal) &&
+        (await store.read.first(earlierAnswer({ userId, key })));
+      if (earlier && earlier.target !== target) throw new Refusal(409, 'key_reused');
+      if (earlier) return earlier.answer;
+      // Otherwise it lost a race for something unique, such as a token, and will see that on its next run.
+      if (!clashed || tries === TRIES) throw error;
+    }
+  }
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { nothing, type Api } from '../../platform/api';
 import { requestCode, verifyCode } from './codes';
 import { endSession } from './sessions';
+import { readUser } from '../people/service';
 
 export function authRoutes(api: Api): void {
   const { services } = api;
@@ -42,5 +43,7 @@ export function authRoutes(api: Api): void {
     },
   );
 
-  api.read('/me', 'signed-in', { summary: 'The signed-in user', answer: userSchema }, ({ user }) => user);
+  api.read('/me', 'signed-in', { summary: 'The signed-in user', answer: userSchema }, ({ db, user }) =>
+    readUser(db, user.id),
+  );
 }

@@ -5,7 +5,7 @@ import { insertRow, prepared, query } from '../../db/query';
 import type { Transaction } from '../../db/store';
 import type { Caller, Services, WriteCall } from '../../platform/call';
 import { Refusal } from '../../platform/errors';
-import { toUser } from '../people/rows';
+import { rolesOf } from '../people/rows';
 
 const SESSION_LIFE = 31 * DAY;
 
@@ -13,7 +13,7 @@ const sessionByToken = prepared((args: { tokenHash: string; now: number }) =>
   query
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
+    .select(['users.id', 'active', 'isEmployee', 'isGuard', 'isAdmin'])
     .select((eb) => [
       'sessions.id as sessionId',
       eb.selectFrom('site').select('version').$asScalar().as('settingsVersion'),
@@ -56,7 +56,7 @@ export async function identifyCaller({ store, clock, site }: Services, authoriza
   if (!row.active) throw new Refusal(403, 'account_not_enabled');
   const settings = await site.settings(row.settingsVersion);
   return {
-    user: toUser(row),
+    user: { id: row.id, roles: rolesOf(row) },
     sessionId: row.sessionId,
     settings,
     now,

@@ -15,15 +15,10 @@ async function holdersOf({ db }: WriteCall, { id }: OfferRow): Promise<string[]>
   return (await db.all(held.orderBy('userId'))).map(({ userId }) => userId);
 }
 
-function tell(
-  call: WriteCall,
-  holders: string[],
-  offer: OfferRow,
-  news: 'cancelled' | 'changed',
-): Promise<void> {
+function tell(call: WriteCall, holders: string[], offer: OfferRow, news: 'cancelled' | 'changed'): void {
   const { id, kind, title, startsAt } = offer;
   const { timeZone } = call.settings;
-  return push(call, holders, {
+  push(call, holders, {
     kind: `${kind}_${news}`,
     subjectId: id,
     title: `${title}, ${siteDate(startsAt, timeZone)} ${siteTime(startsAt, timeZone)}`,
@@ -58,5 +53,5 @@ export async function changeOffer(call: WriteCall, offer: OfferRow, change: Offe
     if (await anyOverlap(db, holders, next))
       throw new Refusal(409, 'passengers_overlap', { field: 'departsAt' });
   }
-  if (moved || next.place !== offer.place) await tell(call, holders, next, 'changed');
+  if (moved || next.place !== offer.place) tell(call, holders, next, 'changed');
 }

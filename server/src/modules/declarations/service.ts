@@ -73,7 +73,7 @@ export async function fileDeclaration(call: WriteCall, filing: NewFiling): Promi
     completedAt,
     filingKey,
   };
-  await db.run(insertRow('declarations', row));
+  db.defer(insertRow('declarations', row));
   if (row.outcome === 'referred')
     await openFollowUp(call, { ...row, kind: 'declaration_referred', score: null });
   return toDeclaration(row, [...earlier, row]);

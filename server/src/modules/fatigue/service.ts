@@ -19,7 +19,7 @@ const TALLY_SHARDS = 8;
 
 function toResult(row: Row, notice: FatigueResult['notice']): FatigueResult {
   const { id, userId, date, score, level, fatigueModerateMin, fatigueHighMin, filingKey } = row;
-  const answers = Array.from(row.answers, Number);
+  const answers = row.answers.split('').map(Number);
   return {
     id,
     userId,
@@ -62,9 +62,9 @@ export async function submitAssessment(
     completedAt,
     filingKey: call.idempotencyKey,
   };
-  await db.run(insertRow('fatigueResults', row));
+  db.defer(insertRow('fatigueResults', row));
   const adminsTold = level === 'high' ? await openFollowUp(call, { ...row, kind: 'fatigue_high' }) : null;
-  await db.run(addToTally({ date, score, level, shard: randomInt(TALLY_SHARDS) }));
+  db.defer(addToTally({ date, score, level, shard: randomInt(TALLY_SHARDS) }));
   return toResult(row, adminsTold === null ? null : { adminsTold, seenAt: null, seenBy: null });
 }
 

@@ -35,10 +35,10 @@ export async function remindAdmins({ store, clock, site }: Services): Promise<vo
           .where('subjectId', '=', id)
           .where('reminder', '=', 1),
       );
-      await push({ db, now }, admins, { kind, subjectId: id, aboutUserId: userId, reminder: true });
+      push({ db, now }, admins, { kind, subjectId: id, aboutUserId: userId, reminder: true });
     }
     if (items.length === 0) return;
-    await queueMail({ db, now }, admins, {
+    queueMail({ db, now }, admins, {
       subject: `A follow-up is still waiting at ${siteName}`,
       text: `Nobody has acknowledged it in over ${minutes} min.\n\n${WHERE_TO_LOOK}`,
     });

@@ -42,7 +42,7 @@ export async function openFollowUp(
     closedAt: null,
     closedBy: null,
   } as const;
-  await db.run(
+  db.defer(
     insertRow('followUps', {
       id,
       kind,
@@ -55,8 +55,8 @@ export async function openFollowUp(
       ...untouched,
     }),
   );
-  await push(call, admins, { kind, subjectId: id, aboutUserId: userId });
-  await queueMail(call, admins, {
+  push(call, admins, { kind, subjectId: id, aboutUserId: userId });
+  queueMail(call, admins, {
     subject: `${causes[kind]} needs follow-up at ${settings.siteName}`,
     text: `${causes[kind]} is waiting for an admin to take it up.\n\n${WHERE_TO_LOOK}`,
   });
@@ -89,7 +89,7 @@ export async function changeFollowUp(call: WriteCall, id: string, change: Follow
       .where('id', '=', id),
   );
   if (first && item.kind === 'fatigue_high')
-    await push(call, [item.userId], { kind: 'fatigue_seen', subjectId: id, aboutUserId: user.id });
+    push(call, [item.userId], { kind: 'fatigue_seen', subjectId: id, aboutUserId: user.id });
   return readFollowUp(db, id);
 }
 

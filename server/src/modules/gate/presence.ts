@@ -14,10 +14,10 @@ const markInside = prepared(({ id, since, checkpoint }: Tables['inside']) =>
 const markOutside = prepared((args: { id: string }) => query.deleteFrom('inside').where('id', '=', args.id));
 
 /** Keeps the list of who is inside in step with a new event. */
-export async function notePassage(db: Transaction, event: EventRow): Promise<void> {
+export function notePassage(db: Transaction, event: EventRow): void {
   const { userId: id, direction, at: since, checkpoint } = event;
   if (id && isPassage(event))
-    await db.run(direction === 'entry' ? markInside({ id, since, checkpoint }) : markOutside({ id }));
+    db.defer(direction === 'entry' ? markInside({ id, since, checkpoint }) : markOutside({ id }));
 }
 
 /** After a direction is corrected, an earlier event may be the last passage again. */
@@ -29,6 +29,6 @@ export async function reviewPresence(db: Transaction, userId: string): Promise<v
     .where('userId', '=', userId)
     .orderBy('at', 'desc')
     .orderBy('id', 'desc');
-  const last = (await db.all(newestFirst.limit(100))).find(isPassage);
-  if (last) await notePassage(db, last);
+  const last = (await db.all(newestFirst)).find(isPassage);
+  if (last) notePassage(db, last);
 }

@@ -1,34 +1,43 @@
 import type { Direction } from '@workplace/domain/gate';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
 import { prepared, query } from '../../db/query';
-import { personColumns } from '../people/rows';
+import type { Tables } from '../../db/schema';
+import { personColumns, type PersonFields, type UserRow } from '../people/rows';
 
-const holderColumns = [
-  'users.id as userId',
-  ...personColumns,
-  'users.active',
-  'users.credentialStatus',
-  'users.credentialValidUntil',
-] as const;
+export type HolderRow = PersonFields &
+  Pick<UserRow, 'active' | 'isEmployee' | 'credentialStatus' | 'credentialValidUntil'> &
+  Nullable<Pick<Tables['declarations'], 'outcome' | 'completedAt'>>;
 
-export const holderBySession = prepared((args: { sessionId: string }) =>
-  query
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...holderColumns, 'users.isEmployee', 'sessions.expiresAt'])
+/** One row for each of the day's filings, or one with no outcome. Outcomes only: the gate has no use for answers. */
+function holdersOn(date: string): SelectQueryBuilder<Tables, 'users', HolderRow> {
+  return query
+    .selectFrom('users')
+    .leftJoin('declarations', (join) =>
+      join.onRef('declarations.userId', '=', 'users.id').on('declarations.date', '=', date),
+    )
+    .select([
+      'users.id as userId',
+      ...personColumns,
+      'users.active',
+      'users.isEmployee',
+      'users.credentialStatus',
+      'users.credentialValidUntil',
+    ])
+    .select(['declarations.outcome', 'declarations.completedAt']);
+}
+
+export const holderByCode = prepared((args: { sessionId: string; nonce: string; date: string }) =>
+  holdersOn(args.date)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select((eb) => [
+      'sessions.expiresAt',
+      eb.selectFrom('accessEvents').select('id').where('nonce', '=', args.nonce).as('usedBy'),
+    ])
     .where('sessions.id', '=', args.sessionId),
 );
 
-export const holderByNumber = prepared((args: { employeeKey: string }) =>
-  query.selectFrom('users').select(holderColumns).where('employeeKey', '=', args.employeeKey),
-);
-
-/** Outcomes only: the gate has no use for answers. */
-export const outcomesOn = prepared((args: { userId: string; date: string }) =>
-  query
-    .selectFrom('declarations')
-    .select(['outcome', 'completedAt'])
-    .where('userId', '=', args.userId)
-    .where('date', '=', args.date),
+export const holderByNumber = prepared((args: { employeeKey: string; date: string }) =>
+  holdersOn(args.date).where('employeeKey', '=', args.employeeKey),
 );
 
 export const lastDirection = prepared((args: { guardId: string }) =>

@@ -7,7 +7,7 @@ import { toPerson, type PersonFields } from '../people/rows';
 export type EventRow = Tables['accessEvents'];
 
 /** The person's fields are all there, or (for a code that names nobody) all absent. */
-export function toAccessEvent(row: EventRow & Partial<Nullable<PersonFields>>): AccessEvent {
+export function toAccessEvent(row: EventRow, person: Partial<Nullable<PersonFields>> = row): AccessEvent {
   const { id, userId, guardId, checkpoint, direction, result, cause } = row;
   return {
     id,
@@ -21,6 +21,6 @@ export function toAccessEvent(row: EventRow & Partial<Nullable<PersonFields>>): 
     manual: row.manual === 1,
     confirmed: row.confirmed === 1,
     at: iso(row.at),
-    person: userId ? toPerson(row as PersonFields) : null,
+    person: userId ? toPerson(person as PersonFields) : null,
   };
 }

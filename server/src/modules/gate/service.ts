@@ -8,47 +8,51 @@ import {
   type ScanInput,
 } from '@workplace/domain/gate';
 import type { CarriedDeclaration } from '@workplace/domain/sealed-code';
-import { insertRow, unlessTaken } from '../../db/query';
+import { insertRow } from '../../db/query';
 import { flag } from '../../db/schema';
 import type { WriteCall } from '../../platform/call';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { verifyQrCode } from '../credential/service';
 import { fileDeclaration } from '../declarations/service';
-import { employeeKeyOf, type PersonFields, type UserRow } from '../people/rows';
+import { employeeKeyOf } from '../people/rows';
 import { lockPerson } from '../people/service';
 import type { Site } from '../site/service';
 import { notePassage, reviewPresence } from './presence';
 import {
   confirmEvent,
+  holderByCode,
   holderByNumber,
-  holderBySession,
   lastDirection,
-  outcomesOn,
   ownEvent,
+  type HolderRow,
 } from './queries';
 import { toAccessEvent, type EventRow } from './rows';
 
-type Holder = PersonFields & Pick<UserRow, 'active' | 'credentialStatus' | 'credentialValidUntil'>;
-
 interface Judgement {
-  holder?: Holder;
+  holder?: HolderRow;
   cause: DenialCause | null;
   /** Set when the scan uses up a token. */
   nonce?: string;
 }
 
-async function judgeHolder({ db, today }: WriteCall, holder: Holder): Promise<DenialCause | null> {
-  // A referral that is being filed at this moment is waited for.
-  lockPerson(db, holder.userId);
-  const standing = standingFiling(await db.all(outcomesOn({ userId: holder.userId, date: today })));
-  return personDenial({ ...holder, active: holder.active === 1 }, standing?.outcome, today);
+function judgeHolder(holder: HolderRow, rows: HolderRow[], today: string): DenialCause | null {
+  const { credentialStatus, credentialValidUntil } = holder;
+  const filings = rows.flatMap(({ outcome, completedAt }) =>
+    outcome && completedAt !== null ? { outcome, completedAt } : [],
+  );
+  return personDenial(
+    { active: holder.active === 1, credentialStatus, credentialValidUntil },
+    standingFiling(filings)?.outcome,
+    today,
+  );
 }
 
-async function judgeNumber(call: WriteCall, employeeNo: string): Promise<Judgement> {
-  const holder = await call.db.first(holderByNumber({ employeeKey: employeeKeyOf(employeeNo) }));
+async function judgeNumber({ db, today }: WriteCall, employeeNo: string): Promise<Judgement> {
+  const rows = await db.all(holderByNumber({ employeeKey: employeeKeyOf(employeeNo), date: today }));
+  const [holder] = rows;
   if (!holder) throw new Refusal(404, 'unknown_employee', { field: 'employeeNo' });
-  return { holder, cause: await judgeHolder(call, holder) };
+  return { holder, cause: judgeHolder(holder, rows, today) };
 }
 
 /** By the ordinary rules. One that they refuse leaves the verdict to what already stands. */
@@ -73,15 +77,23 @@ async function fileCarried(
 async function judgeCode(site: Site, call: WriteCall, { token = '', readAt }: ScanInput): Promise<Judgement> {
   const code = verifyQrCode(site, token);
   if (!code) return { cause: 'not_ours' };
-  const holder = await call.db.first(holderBySession({ sessionId: code.sessionId }));
-  if (!holder || holder.expiresAt <= call.now) return { holder, cause: 'signed_out' };
+  const { db, now, today } = call;
+  const { sessionId, nonce, carried } = code;
+  const lookUp = holderByCode({ sessionId, nonce, date: today });
+  let rows = await db.all(lookUp);
+  const [holder] = rows;
+  if (!holder || holder.expiresAt <= now) return { holder, cause: 'signed_out' };
   // Also from a code that has run out: a report of illness should not wait for a better scan.
-  if (code.carried && holder.active && holder.isEmployee)
-    await fileCarried(call, holder.userId, code.carried);
+  if (carried && holder.active && holder.isEmployee) {
+    await fileCarried(call, holder.userId, carried);
+    rows = await db.all(lookUp);
+  }
 
-  const timing = tokenTiming(code.startsAt, call.now, readAt ? Date.parse(readAt) : undefined);
+  const timing = tokenTiming(code.startsAt, now, readAt ? Date.parse(readAt) : undefined);
   if (timing !== 'good') return { holder, cause: timing };
-  return { holder, cause: await judgeHolder(call, holder), nonce: code.nonce };
+  return holder.usedBy
+    ? { holder, cause: 'reused' }
+    : { holder, cause: judgeHolder(holder, rows, today), nonce };
 }
 
 /** Decides a scan and records it. Every verdict, green or red, is exactly one event. */
@@ -94,7 +106,7 @@ export async function scan(site: Site, call: WriteCall, input: ScanInput): Promi
   const { holder, cause, nonce } = employeeNo
     ? await judgeNumber(call, employeeNo)
     : await judgeCode(site, call, input);
-  let event: EventRow = {
+  const event: EventRow = {
     id: newId(),
     userId: holder?.userId ?? null,
     guardId: guard.id,
@@ -108,13 +120,10 @@ export async function scan(site: Site, call: WriteCall, input: ScanInput): Promi
     nonce: nonce ?? null,
     at: call.now,
   };
-  // The nonce's unique index picks one winner among guards who scan the same code at once.
-  if (!(await db.run(unlessTaken(insertRow('accessEvents', event))))) {
-    event = { ...event, result: 'denied', cause: 'reused', nonce: null };
-    await db.run(insertRow('accessEvents', event));
-  }
-  await notePassage(db, event);
-  return toAccessEvent({ ...holder, ...event });
+  // Of guards who scan one code at once, the nonce's unique index lets one commit. The others run again, and find it used.
+  db.defer(insertRow('accessEvents', event));
+  notePassage(db, event);
+  return toAccessEvent(event, holder);
 }
 
 /** Settles which way the person went. The verdict itself never changes. */
@@ -125,7 +134,7 @@ export async function confirmScan(
 ): Promise<AccessEvent> {
   const event = found(await db.first(ownEvent({ id, guardId: user.id })));
   if (event.userId) lockPerson(db, event.userId);
-  await db.run(confirmEvent({ id, direction }));
+  db.defer(confirmEvent({ id, direction }));
   if (event.userId && event.direction !== direction) await reviewPresence(db, event.userId);
   return toAccessEvent({ ...event, direction, confirmed: 1 });
 }

@@ -14,13 +14,13 @@ const LONGEST_PAUSE = MINUTE;
 const GIVE_UP_AFTER = 7 * DAY;
 const AT_ONCE = 5;
 
-export async function queueMail(
+export function queueMail(
   { db, now }: { db: Transaction; now: number },
   userIds: string[],
   { subject, text }: Omit<Mail, 'to'>,
-): Promise<void> {
+): void {
   for (const userId of userIds) {
-    await db.run(
+    db.defer(
       insertRow('mailOutbox', {
         id: newId(),
         userId,

@@ -18,14 +18,14 @@ export const inboxTopic = (userId: string): string => `inbox ${userId}`;
  * The server's side of the push service. It writes to each person's inbox in the
  * transaction of the cause, so there is never one without the other.
  */
-export async function push(
+export function push(
   { db, now }: { db: Transaction; now: number },
   userIds: string[],
   message: PushMessage,
-): Promise<void> {
+): void {
   const { kind, subjectId, aboutUserId = null, title = null, reminder = false } = message;
   for (const userId of userIds) {
-    await db.run(
+    db.defer(
       insertRow('notices', {
         id: newId(),
         userId,
@@ -38,6 +38,6 @@ export async function push(
         createdAt: now,
       }),
     );
-    db.wake(inboxTopic(userId));
   }
+  for (const userId of userIds) db.wake(inboxTopic(userId));
 }

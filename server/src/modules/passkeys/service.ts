@@ -15,7 +15,7 @@ import type { ReadCall, Services, WriteCall } from '../../platform/call';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { startSession } from '../auth/sessions';
-import { lockPerson } from '../people/service';
+import { lockPerson, readUser } from '../people/service';
 import type { RelyingParty } from './relying-party';
 
 const CHALLENGE_LIFE = 5 * MINUTE;
@@ -68,7 +68,8 @@ export async function registrationOptions(
   party: RelyingParty,
   call: ReadCall,
 ): Promise<object> {
-  const { db, user, settings, sessionId } = call;
+  const { db, settings, sessionId } = call;
+  const user = await readUser(db, call.user.id);
   const own = await passkeysOf(db, user.id);
   refuseOneMore(own);
   const options = await generateRegistrationOptions({

@@ -16,22 +16,32 @@ export type PersonFields = Pick<UserRow, 'fullName' | 'employeeNo' | 'company' |
   userId: string;
 };
 
+const photoUrlOf = (photoId: string | null): string | null => photoId && `/photos/${photoId}`;
+
 export function toPerson({ userId: id, fullName, employeeNo, company, photoId }: PersonFields): Person {
-  return { id, fullName, employeeNo, company, photoUrl: photoId && `/photos/${photoId}` };
+  return { id, fullName, employeeNo, company, photoUrl: photoUrlOf(photoId) };
 }
 
-export function toUser(row: UserRow): User {
+export function rolesOf(row: Pick<UserRow, 'isEmployee' | 'isGuard' | 'isAdmin'>): Role[] {
   const roles: Role[] = [];
   if (row.isEmployee) roles.push('employee');
   if (row.isGuard) roles.push('guard');
   if (row.isAdmin) roles.push('admin');
-  const { id, fullName, employeeNo, company, photoId } = row;
+  return roles;
+}
+
+export function toUser(row: UserRow): User {
+  const { id, fullName, employeeNo, company } = row;
   return {
-    ...toPerson({ userId: id, fullName, employeeNo, company, photoId }),
+    id,
+    fullName,
+    employeeNo,
+    company,
+    photoUrl: photoUrlOf(row.photoId),
     // The server is its own identity provider.
     authSubject: id,
     email: row.email,
-    roles,
+    roles: rolesOf(row),
     active: row.active === 1,
     credentialStatus: row.credentialStatus,
     credentialValidUntil: row.credentialValidUntil,

@@ -1,0 +1,64 @@
+import pg from 'pg';
+import type { Statement } from './query';
+import { StoreUnavailable, type Execute } from './store';
+
+// Instants, counts and sums all fit in a double.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Of the reads that arrive together, this many share a connection. */
+const READS_TOGETHER = 12;
+
+export function rethrow(error: unknown): never {
+  // Classes 08, 53 and 57 are a lost connection, exhausted resources and a shutdown.
+  const queryAtFault = error instanceof pg.DatabaseError && !/^(08|53|57)/.test(error.code ?? '');
+  throw queryAtFault ? error : new StoreUnavailable('PostgreSQL cannot be reached', { cause: error });
+}
+
+/** Statements sent in one turn leave in one packet: a system call costs more than most of them do. */
+export function sendOn(client: pg.PoolClient, statement: Statement<unknown>): ReturnType<Execute> {
+  const { stream } = (client as unknown as pg.Client).connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  const { sql, parameters, name, asJson } = statement;
+  const text = asJson ? `select json_agg(found) as json from (${sql}) found` : sql;
+  return new Promise<pg.QueryResult>((resolve, reject) => {
+    // A ready-made Query spares the driver a copy of its configuration.
+    client.query(
+      new pg.Query({ text, values: parameters as unknown[], name }, (error, result) =>
+        error ? reject(error) : resolve(result),
+      ),
+    );
+  }).then(
+    ({ rows, rowCount }) => ({ rows: asJson ? (rows[0].json ?? []) : rows, changed: rowCount ?? 0 }),
+    rethrow,
+  );
+}
+
+/** Prepared reads are the quick ones, so they can queue behind each other. Any other gets a connection to itself. */
+export function readerOn(pool: pg.Pool): Execute {
+  let shared: { client: Promise<pg.PoolClient>; answers: Promise<unknown>[] } | undefined;
+
+  function share(): NonNullable<typeof shared> {
+    const answers: Promise<unknown>[] = [];
+    const client = new Promise((resolve) => setImmediate(resolve)).then(() => {
+      if (shared?.answers === answers) shared = undefined;
+      return pool.connect().catch(rethrow);
+    });
+    client.then(
+      (taken) => Promise.allSettled(answers).then(() => taken.release()),
+      () => {},
+    );
+    return { client, answers };
+  }
+
+  return (statement) => {
+    if (!shared || shared.answers.length >= READS_TOGETHER) shared = undefined;
+    const batch = statement.name ? (shared ??= share()) : share();
+    const answer = batch.client.then((client) => sendOn(client, statement));
+    batch.answers.push(answer);
+    return answer;
+  };
+}

@@ -1,15 +1,15 @@
 // Walks through the demo site in Chromium and saves a picture of each screen. By default, the ones in the docs.
-import { chromium, type Page } from '@playwright/test';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { tours } from '../e2e/support/tours';
-import { createDemo } from '../server/src/demo/server';
+import { takeTours, tours } from '../e2e/support/tours';
 import { findChromium, quietBrowser } from './chromium';
-import { builtWebApp, repository } from './paths';
+import { repository } from './paths';
 
-const inDocs = ['home', 'credential', 'declaration-form', 'fatigue', 'verdict-allowed'];
+const inDocs = [
+  ...['home', 'credential', 'declaration-form', 'fatigue', 'fatigue-high', 'buses'],
+  ...['verdict-allowed', 'verdict-denied', 'admin', 'follow-up', 'fatigue-overview'],
+];
 
 const { values: options } = parseArgs({
   options: {
@@ -21,31 +21,25 @@ const { values: options } = parseArgs({
   },
 });
 
-const folder = mkdtempSync(join(tmpdir(), 'workplace-screenshots-'));
-const { app } = await createDemo(folder, builtWebApp);
-const baseURL = await app.listen({ host: '127.0.0.1', port: 0 });
 const browser = await chromium.launch({
   executablePath: findChromium(),
-  args: [...quietBrowser, '--use-fake-device-for-media-stream'],
+  args: [
+    ...quietBrowser,
+    '--use-fake-device-for-media-stream',
+    `--blink-settings=defaultFontSize=${(16 * Number(options.text)) / 100}`,
+  ],
 });
-
-async function save(page: Page, name: string): Promise<void> {
-  await page.addStyleTag({ content: `html { font-size: ${options.text}% }` });
-  await page.waitForTimeout(500);
-  if (options.all || inDocs.includes(name))
-    await page.screenshot({ path: join(options.all ?? join(repository, 'docs/screenshots'), `${name}.png`) });
-}
-
+const viewport = { width: Number(options.width), height: Number(options.height) };
+const folder = options.all ?? join(repository, 'docs/screenshots');
 try {
-  for (const tour of Object.values(tours)) {
-    const viewport = { width: Number(options.width), height: Number(options.height) };
-    const page = await browser.newPage({ baseURL, viewport, permissions: ['camera'] });
-    page.setDefaultTimeout(10_000);
-    await tour(page, (name) => save(page, name));
-    await page.close();
-  }
+  await Promise.all(
+    (Object.keys(tours) as (keyof typeof tours)[]).map((group) =>
+      takeTours(browser, group, { viewport }, async (page, name) => {
+        if (options.all || inDocs.includes(name))
+          await page.screenshot({ path: join(folder, `${name}.png`) });
+      }),
+    ),
+  );
 } finally {
   await browser.close();
-  await app.close();
-  rmSync(folder, { recursive: true });
 }

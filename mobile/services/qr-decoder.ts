@@ -1,2 +1,2 @@
 /** A phone's camera decodes QR codes itself. */
-export function prepareQrDecoder(): void {}
+export async function prepareQrDecoder(): Promise<void> {}

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { prepareQrDecoder } from '@/services/qr-decoder';
 import { CameraBlocked } from './camera-blocked';
-
-prepareQrDecoder();
 
 const qrOnly: BarcodeSettings = { barcodeTypes: ['qr'] };
 

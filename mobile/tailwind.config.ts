@@ -1,9 +1,8 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { colors, fonts, GUTTER } from './constants/theme';
+import { colors, fonts, GUTTER, typeSizes } from './constants/theme';
 
 const rem = (points: number): string => `${points / 16}rem`;
-const size = (points: number, line: number): [string, string] => [rem(points), rem(line)];
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx', './constants/theme.ts'],
@@ -16,16 +15,9 @@ export default {
     ),
     // `font-semibold` names a typeface here, since a phone cannot pick one by weight.
     fontWeight: {},
-    fontSize: {
-      xs: size(12, 16),
-      sm: size(14, 20),
-      base: size(15, 22),
-      lg: size(17, 24),
-      title: size(20, 26),
-      result: size(24, 30),
-      hero: size(30, 36),
-      verdict: size(36, 42),
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(typeSizes).map(([name, [size, line]]) => [name, [rem(size), rem(line)]]),
+    ),
     // In points, not rem: large text should not swell the gaps around it.
     spacing: {
       ...Object.fromEntries(Array.from({ length: 129 }, (_, half) => [half / 2, `${half * 2}px`])),

@@ -12,6 +12,10 @@ const { outputFiles } = await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // The source stays in memory. Names are kept, for the stacks in the log.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
   external: [...Object.keys(dependencies), 'pg-native'],
   // Libraries written as CommonJS still call `require` for Node's own modules.
   banner: {

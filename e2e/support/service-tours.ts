@@ -83,7 +83,7 @@ export const serviceTours: Record<string, Tour> = {
     for (const [name, date] of [
       ['import-errors', '01/02/2035'],
       ['import-preview', '2035-02-01'],
-    ]) {
+    ] as const) {
       const chooser = page.waitForEvent('filechooser');
       await tap(page, 'Choose a file');
       await (

@@ -36,4 +36,17 @@ export const fonts = {
   heavy: 'Inter_800ExtraBold',
 } as const;
 
+/** Font size and line height, in points. */
+export const typeSizes = {
+  xs: [12, 16],
+  sm: [14, 20],
+  base: [15, 22],
+  lg: [17, 24],
+  title: [20, 26],
+  result: [24, 30],
+  hero: [30, 36],
+  verdict: [36, 42],
+} as const;
+export type TypeSize = keyof typeof typeSizes;
+
 export const GUTTER = 14;

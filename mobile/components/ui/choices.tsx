@@ -30,7 +30,11 @@ export function Choices<Value>({
   segmented = false,
 }: ChoicesProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className={`gap-2 ${segmented ? 'flex-row flex-wrap' : ''}`}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`${segmented ? 'flex-row flex-wrap' : ''} ${segmented && options.length > 3 ? 'gap-1' : 'gap-2'}`}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const marked = !segmented || options.length <= 2;

@@ -45,7 +45,7 @@ export function ListRow({
             </Text>
           ))}
         </View>
-        <View className="max-w-full items-end gap-1">
+        <View className="ml-auto max-w-full items-end gap-1">
           {pill && <Pill {...pill} />}
           {date ? (
             <Text variant="small" color="text-muted">

@@ -67,7 +67,7 @@ export function ListScreen<Item extends { id: string }>({
             </View>
           )}
           ListHeaderComponent={
-            <View className="gap-3 p-gutter column">
+            <View className={`gap-3 px-gutter pt-gutter column ${children ? 'pb-3' : ''}`}>
               {children}
               <ReadState read={read} />
               {data?.length === 0 && <Placeholder {...empty} />}

@@ -9,7 +9,7 @@ import { useGo } from '@/hooks/use-go';
 import { Bell } from './bell';
 import { RoundButton } from './button';
 import { Pill } from './pill';
-import { Text } from './text';
+import { Text, TextGrowth } from './text';
 
 export interface FrameProps {
   title: string;
@@ -41,29 +41,31 @@ export function Frame({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View role="main" className="flex-1 bg-navy" style={{ paddingTop: top }}>
-        <View className="gap-2.5 px-gutter py-3 column">
-          <View className="min-h-12 flex-row items-center gap-2.5">
-            {!startsTab && (
-              <RoundButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? go.back} />
-            )}
-            <View className="flex-1">
-              <Text role="heading" aria-level={1} variant="title" color="text-white" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="detail" color="text-tint" numberOfLines={1}>
-                  {subtitle}
+        <TextGrowth value={1.4}>
+          <View className="gap-2.5 px-gutter py-3 column">
+            <View className="min-h-12 flex-row items-center gap-2.5">
+              {!startsTab && (
+                <RoundButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? go.back} />
+              )}
+              <View className="flex-1">
+                <Text role="heading" aria-level={1} variant="title" color="text-white" numberOfLines={2}>
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="detail" color="text-tint" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {read?.offline && (
+                <Pill tone="caution" icon="cloud-offline-outline" label={t('common.offline')} />
+              )}
+              {actions}
+              {startsTab && <Bell />}
             </View>
-            {read?.offline && (
-              <Pill tone="caution" icon="cloud-offline-outline" label={t('common.offline')} />
-            )}
-            {actions}
-            {startsTab && <Bell />}
+            {pinned}
           </View>
-          {pinned}
-        </View>
+        </TextGrowth>
         {children}
       </View>
     </KeyboardAvoidingView>

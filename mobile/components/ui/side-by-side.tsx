@@ -6,7 +6,7 @@ export function SideBySide({ children }: { children: ReactNode }): ReactElement 
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {Children.toArray(children).map((child, index) => (
-        <View key={index} className="shrink grow basis-[8rem]">
+        <View key={index} className="shrink grow basis-[9rem]">
           {child}
         </View>
       ))}

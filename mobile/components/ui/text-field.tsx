@@ -20,7 +20,7 @@ export function TextField({ label, required, hint, error, limit, ...input }: Pro
         aria-label={label}
         placeholderTextColor={colors.muted.DEFAULT}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`py-2.5 font-regular text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${inputFrame(error)}`}
+        className={`py-2.5 font-regular text-[1rem] text-ink ${input.multiline ? 'min-h-[6rem]' : 'min-h-12'} ${inputFrame(error)}`}
         {...input}
       />
     </Labelled>

@@ -1,19 +1,24 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import type { TypeSize } from '@/constants/theme';
+import { cappedAt } from './text-cap';
 
 const variants = {
-  small: 'font-regular text-xs',
-  label: 'font-semibold text-xs',
-  caption: 'font-heavy text-xs uppercase tracking-wider',
-  detail: 'font-regular text-sm',
-  body: 'font-regular text-base',
-  strong: 'font-semibold text-base',
-  lead: 'font-semibold text-lg',
-  title: 'font-heavy text-title',
-  result: 'font-heavy text-result',
-  hero: 'font-heavy text-hero',
-  verdict: 'font-heavy text-verdict',
-};
+  small: ['xs', 'font-regular text-xs'],
+  label: ['xs', 'font-semibold text-xs'],
+  caption: ['xs', 'font-heavy text-xs uppercase tracking-wider'],
+  detail: ['sm', 'font-regular text-sm'],
+  body: ['base', 'font-regular text-base'],
+  strong: ['base', 'font-semibold text-base'],
+  lead: ['lg', 'font-semibold text-lg'],
+  title: ['title', 'font-heavy text-title'],
+  result: ['result', 'font-heavy text-result'],
+  hero: ['hero', 'font-heavy text-hero'],
+  verdict: ['verdict', 'font-heavy text-verdict'],
+} as const satisfies Record<string, readonly [TypeSize, string]>;
+
+/** The most that the text inside may grow by, for parts that do not scroll or that must leave room for a face or a code. */
+export const TextGrowth = createContext<number | undefined>(undefined);
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -27,5 +32,13 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactElement {
-  return <NativeText className={`${variants[variant]} ${color} ${className}`} {...props} />;
+  const [size, look] = variants[variant];
+  const growth = use(TextGrowth);
+  return (
+    <NativeText
+      className={`${look} ${color} ${className}`}
+      {...(growth && cappedAt(growth, size))}
+      {...props}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Statement } from './query';
 import type { Tables } from './schema';
 
@@ -24,7 +25,10 @@ export function insertRows<Table extends keyof Tables>(
   rows: Tables[Table][],
 ): Statement<unknown> {
   const { columns, values, parameters } = valuesOf(rows);
-  return { sql: `insert into ${quoted(table)} (${columns.map(quoted).join()}) ${values}`, parameters };
+  const head = `insert into ${quoted(table)} (${columns.map(quoted).join()})`;
+  // Every full batch has the same text.
+  const name = rows.length === BULK_ROWS ? hash('sha1', head) : undefined;
+  return { sql: `${head} ${values}`, parameters, name };
 }
 
 /** Sets each row's columns by its `id`, but only where column `guard` still holds the row's `was`. */

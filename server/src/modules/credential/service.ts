@@ -40,16 +40,19 @@ export function issueToken(site: Site, caller: Bearer, wanted = caller.now): Cre
 export function issueOfflineBatch(site: Site, caller: Caller): OfflineBatch {
   const { session, salt, startsAt } = newClaim(caller, caller.now);
   const slots = (caller.settings.credentialOfflineHours * HOUR) / TOKEN_LIFE;
-  const signatures = Array.from({ length: slots }, (_, slot) =>
-    signatureOf(site, { session, salt, startsAt: startsAt + slot * TOKEN_LIFE }),
-  );
+  const signatures = Buffer.alloc(slots * SIGNATURE_BYTES);
+  for (let slot = 0; slot < slots; slot++)
+    signatures.set(
+      signatureOf(site, { session, salt, startsAt: startsAt + slot * TOKEN_LIFE }),
+      slot * SIGNATURE_BYTES,
+    );
   const text = (bytes: Uint8Array): string => Buffer.from(bytes).toString('base64url');
   return {
     startsAt: iso(startsAt),
     expiresAt: iso(startsAt + slots * TOKEN_LIFE),
     session: text(session),
     salt: text(salt),
-    signatures: text(Buffer.concat(signatures)),
+    signatures: text(signatures),
     sealKey: text(site.sign('seal', session)),
   };
 }

@@ -85,7 +85,8 @@ export async function fatigueOverview(call: ReadCall): Promise<FatigueOverview> 
 export function fatigueCsv({ db, settings: { timeZone } }: ReadCall, from: string, to: string): FileAnswer {
   const results = query
     .selectFrom('fatigueResults')
-    .innerJoin('users', 'users.id', 'fatigueResults.userId')
+    // With an inner join, SQLite starts from the people and sorts the whole month for each batch.
+    .leftJoin('users', 'users.id', 'fatigueResults.userId')
     .select(['fatigueResults.id', 'date', 'completedAt', 'score', 'level', ...personColumns])
     .where('completedAt', '<', daySpan(to, timeZone).until);
   return csvFile(

@@ -1,10 +1,10 @@
 import type { Page } from '@workplace/domain/fields';
 import { followUpKinds, type Notice, type NoticeFeed } from '@workplace/domain/notice';
 import { iso, SECOND } from '@workplace/domain/site-time';
-import type { SelectQueryBuilder } from 'kysely';
-import { once, type EventEmitter } from 'node:events';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { EventEmitter } from 'node:events';
 import { readPage, type Cursor } from '../../db/paging';
-import { query } from '../../db/query';
+import { prepared, query } from '../../db/query';
 import type { Tables } from '../../db/schema';
 import type { ReadCall, WriteCall } from '../../platform/call';
 import { inboxTopic } from './push';
@@ -38,26 +38,38 @@ export function listNotices(
   }));
 }
 
+const unreadCount = prepared((args: { userId: string }) =>
+  query
+    .selectFrom('notices')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('userId', '=', args.userId)
+    .where('read', '=', sql.lit<0>(0)),
+);
+
 async function readFeed(call: ReadCall): Promise<NoticeFeed> {
+  // Every open app asks twice a minute, and nearly all have nothing.
+  const any = await call.db.first(unreadCount({ userId: call.user.id }));
+  if (!any?.count) return { version: '0.', unread: 0, items: [] };
   const notRead = noticesOf(call).where('read', '=', 0);
   const unread =
     (await call.db.first(notRead.select((eb) => eb.fn.countAll<number>().as('count'))))?.count ?? 0;
-  const items = unread ? (await listNotices(call, undefined, notRead)).items : [];
+  const { items } = await listNotices(call, undefined, notRead);
   return { version: `${unread}.${items[0]?.id ?? ''}`, unread, items };
 }
 
-/** Answers at once if the inbox differs from `seen`, and otherwise as soon as it does, or after a while. */
+/** Answers at once if the inbox differs from `seen`, and otherwise as soon as it does, or after a while. `waiting` holds a way to end each wait. */
 export async function awaitFeed(
   call: ReadCall,
   seen: string | undefined,
   wakeUps: EventEmitter,
-  waiting: Set<AbortController>,
+  waiting: Set<() => void>,
 ): Promise<NoticeFeed> {
-  const wait = new AbortController();
-  const timer = setTimeout(() => wait.abort(), LONGEST_WAIT);
-  waiting.add(wait);
+  let wake = (): void => {};
+  const woken = new Promise<void>((resolve) => (wake = resolve));
+  const [topic, timer] = [inboxTopic(call.user.id), setTimeout(wake, LONGEST_WAIT)];
+  waiting.add(wake);
   // Listen before reading, or a notice that lands in between would be missed.
-  const woken = once(wakeUps, inboxTopic(call.user.id), { signal: wait.signal }).catch(() => {});
+  wakeUps.on(topic, wake);
   try {
     const feed = await readFeed(call);
     if (feed.version !== seen) return feed;
@@ -65,8 +77,8 @@ export async function awaitFeed(
     return await readFeed(call);
   } finally {
     clearTimeout(timer);
-    waiting.delete(wait);
-    wait.abort();
+    waiting.delete(wake);
+    wakeUps.off(topic, wake);
   }
 }
 

@@ -7,8 +7,8 @@ import { nothing, type Api } from '../../platform/api';
 import { awaitFeed, listNotices, markRead } from './inbox';
 
 export function noticeRoutes(api: Api): void {
-  const waiting = new Set<AbortController>();
-  api.app.addHook('preClose', async () => waiting.forEach((wait) => wait.abort()));
+  const waiting = new Set<() => void>();
+  api.app.addHook('preClose', async () => waiting.forEach((wake) => wake()));
 
   api.read(
     '/notices',

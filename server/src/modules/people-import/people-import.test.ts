@@ -71,6 +71,7 @@ test.each(
 
 test.each([
   [Buffer.from(lines(header, ben, ana), 'latin1'), 3, /not UTF-8/],
+  [['"Staff\r\nlist"', '', header, '', ana, ben.replace('418', '')].join('\r\n'), 6, /required/],
   [lines(ana, ben), 1, /No header row/],
   ['', 1, /No header row/],
   [lines(header, '', ana.replace('2027-12-31', '01/02/2028')), 3, /"01\/02\/2028" is ambiguous/],

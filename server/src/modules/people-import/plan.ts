@@ -83,7 +83,7 @@ async function planFor(db: Db, sheet: Sheet, now: number, onProgress?: OnProgres
     errors.push(rowError(row, problem, field && headerOf(field)));
 
   for (const [position, sheetRow] of sheet.rows.entries()) {
-    if (position % 500 === 0) await nextTurn(onProgress?.('Checking', position / sheet.rows.length));
+    if (position % 200 === 0) await nextTurn(onProgress?.('Checking', position / sheet.rows.length));
     const { row } = sheetRow;
     const person = read(sheetRow);
     if (Array.isArray(person)) {

@@ -10,11 +10,17 @@ const SEPARATORS = [',', ';', '\t'];
 const HEADER_WITHIN = 50;
 // A spreadsheet may save every row that it has, empty or not.
 const SHEET_ROWS = 2 ** 20;
-const CHUNK = 16 * 1024;
+const CHUNK = 8 * 1024;
 
 export interface SheetRow {
   row: number;
   cells: string[];
+}
+
+/** How to go on reading after a row. */
+interface Rest {
+  endsAt: number;
+  encoding: Options['encoding'];
 }
 
 export interface Sheet {
@@ -43,7 +49,11 @@ function tidy(cell: string): string {
 }
 
 /** The rows that hold anything. */
-async function* rowsOf(chunks: AsyncIterable<Buffer>, options: Options): AsyncGenerator<SheetRow> {
+async function* rowsOf(
+  chunks: AsyncIterable<Buffer>,
+  options: Options,
+  rowsBefore = 0,
+): AsyncGenerator<SheetRow & Rest> {
   const parser = parse({
     ...options,
     bom: true,
@@ -55,7 +65,7 @@ async function* rowsOf(chunks: AsyncIterable<Buffer>, options: Options): AsyncGe
     max_record_size: 64 * 1024,
   });
   const source = Readable.from(chunks);
-  const rowAt = ({ records, empty_lines }: Info): number => records + empty_lines;
+  const rowAt = ({ records, empty_lines }: Info): number => rowsBefore + records + empty_lines;
   try {
     for await (const { record, info } of source.pipe(parser) as AsyncIterable<{
       record: string[];
@@ -65,7 +75,8 @@ async function* rowsOf(chunks: AsyncIterable<Buffer>, options: Options): AsyncGe
       if (record.some((cell) => /[\uFFFD\0]/.test(cell)))
         throw new UnreadableFile(rowError(rowAt(info), { code: 'not_utf8' }));
       const cells = record.map(tidy);
-      if (cells.some(Boolean)) yield { row: rowAt(info), cells };
+      if (cells.some(Boolean))
+        yield { row: rowAt(info), cells, endsAt: info.bytes, encoding: parser.options.encoding };
     }
   } catch (error) {
     throw error instanceof CsvError
@@ -81,7 +92,7 @@ function tooManyRows(): Refusal {
 }
 
 /** The header is the first row that names the employee number and one more column, under whichever separator does that. */
-async function findHeader(file: Buffer): Promise<{ delimiter: string; header: SheetRow }> {
+async function findHeader(file: Buffer): Promise<{ delimiter: string; header: SheetRow & Rest }> {
   let unreadable: unknown;
   for (const delimiter of SEPARATORS) {
     try {
@@ -115,10 +126,11 @@ export async function readSheet(file: Buffer, onProgress?: (share: number) => vo
   const { delimiter, header } = await findHeader(file);
   const positions = positionsIn(header);
   const rows: SheetRow[] = [];
-  for await (const found of rowsOf(chunksOf(file, onProgress), { delimiter })) {
+  // The parser is slow on rows that differ in length from its first, so it must not start at a title.
+  const below = chunksOf(file.subarray(header.endsAt), onProgress);
+  for await (const found of rowsOf(below, { delimiter, encoding: header.encoding }, header.row)) {
     // A report may repeat its header on each page.
-    if (found.row <= header.row || found.cells.every((cell, position) => cell === header.cells[position]))
-      continue;
+    if (found.cells.every((cell, position) => cell === header.cells[position])) continue;
     if (rows.push(found) > MOST_ROWS) throw tooManyRows();
   }
   return { header, positions, rows };

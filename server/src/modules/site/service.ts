@@ -6,6 +6,9 @@ import { insertRow, query, unlessTaken } from '../../db/query';
 import type { Db, Store, Transaction } from '../../db/store';
 import { found } from '../../platform/errors';
 
+type Purpose = 'token' | 'seal' | 'address' | 'code';
+type Hmac = ReturnType<typeof hmac.create>;
+
 async function readSettings(db: Db): Promise<{ version: number; settings: Settings }> {
   const { version, settings } = found(
     await db.first(query.selectFrom('site').select(['version', 'settings'])),
@@ -29,14 +32,23 @@ export async function changeSettings(
 export class Site {
   private known: { version: number; settings: Settings } | undefined;
 
-  // Keyed once and cloned for each use: an offline batch takes 1,440 signatures, and Node's HMAC is slow to set up.
-  private readonly keyed: ReturnType<typeof hmac.create>;
+  // Keyed once and copied for each use: an offline batch takes 1,440 signatures, and Node's HMAC is slow to set up.
+  private readonly keyed: Record<Purpose, Hmac>;
+  private readonly scratch: Hmac;
 
   private constructor(
     private readonly store: Store,
     secret: Uint8Array,
   ) {
-    this.keyed = hmac.create(sha256, secret);
+    const keyedFor = (purpose: Purpose): Hmac =>
+      hmac.create(sha256, secret).update(Buffer.from(`${purpose}:`));
+    this.keyed = {
+      token: keyedFor('token'),
+      seal: keyedFor('seal'),
+      address: keyedFor('address'),
+      code: keyedFor('code'),
+    };
+    this.scratch = keyedFor('token');
   }
 
   /** `initial` counts only on an empty database, where the secret is made too. */
@@ -59,11 +71,10 @@ export class Site {
   }
 
   /** HMAC-SHA256 under the site's secret. `purpose` keeps one use from standing in for another. */
-  sign(purpose: 'token' | 'seal' | 'address' | 'code', data: Uint8Array | string): Buffer {
+  sign(purpose: Purpose, data: Uint8Array | string): Buffer {
     const digest = Buffer.allocUnsafe(sha256.outputLen);
-    this.keyed
-      .clone()
-      .update(Buffer.from(`${purpose}:`))
+    this.keyed[purpose]
+      ._cloneInto(this.scratch)
       .update(typeof data === 'string' ? Buffer.from(data) : data)
       .digestInto(digest);
     return digest;

@@ -21,7 +21,7 @@ export function Welcome(): ReactElement {
       <View className="absolute -left-12 bottom-4 h-36 w-36 rounded-full bg-tile opacity-40" />
       <View className="gap-4 px-5 py-5 column">
         <View className="flex-row items-center justify-center">
-          <Image source={mark} alt="" style={{ width: 64, height: 64 }} />
+          <Image source={mark} accessibilityLabel="" style={{ width: 64, height: 64 }} />
           <Text variant="title" color="text-white" className="shrink pr-3">
             {t('common.appName')}
           </Text>

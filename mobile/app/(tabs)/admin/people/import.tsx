@@ -99,10 +99,14 @@ export default function PeopleImportScreen(): ReactElement {
   return (
     <Screen title={t('peopleImport.title')}>
       <Card>
-        <Text>{t('peopleImport.columns')}</Text>
-        <Text variant="detail" color="text-muted">
-          {t('peopleImport.rules')}
-        </Text>
+        {!outcome && (
+          <>
+            <Text>{t('peopleImport.columns')}</Text>
+            <Text variant="detail" color="text-muted">
+              {t('peopleImport.rules')}
+            </Text>
+          </>
+        )}
         <Button
           kind={outcome ? 'secondary' : 'primary'}
           icon="document-outline"

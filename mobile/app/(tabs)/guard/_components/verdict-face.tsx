@@ -49,7 +49,7 @@ export function VerdictFace({
   useEffect(() => AccessibilityInfo.announceForAccessibility(word), [word]);
   return (
     <View role="alert" className="items-center gap-2 p-gutter column">
-      <Icon name={icon} size={height * 0.1} color={colors.white} />
+      <Icon name={icon} size={height < 700 ? 40 : height * 0.1} color={colors.white} />
       <Text
         role="heading"
         aria-level={1}

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Text } from '@/components/ui/text';
+import { Text, TextGrowth } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { colors } from '@/constants/theme';
 import { useWrite } from '@/hooks/api/use-write';
@@ -97,37 +97,39 @@ export function Verdict({
       aria-label={look.word}
       onRequestClose={() => confirm.busy || close()}
     >
-      <View className={`flex-1 ${look.ground}`} style={{ paddingTop: top, paddingBottom: bottom }}>
-        <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
-          <VerdictFace look={look} event={stage.name === 'verdict' ? stage.event : undefined} />
-        </ScrollView>
-        <View className="gap-2.5 p-gutter column">
-          {/* Beside the buttons, where no small screen can scroll it out of view. */}
-          {stage.name === 'verdict' && stage.event.manual && (
-            <View className="rounded-control bg-white px-3 py-2">
-              <Text variant="strong" className="text-center">
-                {t(photo === null ? 'gate.noPhoto' : 'gate.comparePhoto')}
-              </Text>
-            </View>
-          )}
-          <ProgressBar onDark label={t('gate.clearsIn')} value={left} of={SECONDS_SHOWN} />
-          {confirm.failure && <Callout tone="caution" title={t('gate.notConfirmed')} />}
-          {stage.name === 'verdict' && (
-            <DirectionButtons
-              event={stage.event}
-              onPress={(direction) => confirm.run([stage.event, direction])}
+      <TextGrowth value={1.2}>
+        <View className={`flex-1 ${look.ground}`} style={{ paddingTop: top, paddingBottom: bottom }}>
+          <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+            <VerdictFace look={look} event={stage.name === 'verdict' ? stage.event : undefined} />
+          </ScrollView>
+          <View className="gap-2.5 p-gutter column">
+            {/* Beside the buttons, where no small screen can scroll it out of view. */}
+            {stage.name === 'verdict' && stage.event.manual && (
+              <View className="rounded-control bg-white px-3 py-2">
+                <Text variant="strong" className="text-center">
+                  {t(photo === null ? 'gate.noPhoto' : 'gate.comparePhoto')}
+                </Text>
+              </View>
+            )}
+            <ProgressBar onDark label={t('gate.clearsIn')} value={left} of={SECONDS_SHOWN} />
+            {confirm.failure && <Callout tone="caution" title={t('gate.notConfirmed')} />}
+            {stage.name === 'verdict' && (
+              <DirectionButtons
+                event={stage.event}
+                onPress={(direction) => confirm.run([stage.event, direction])}
+              />
+            )}
+            <Button
+              kind="glass"
+              icon="scan-outline"
+              label={t('gate.rescan')}
+              busy={confirm.busy}
+              onPress={scanner.rescan}
+              className="min-h-14"
             />
-          )}
-          <Button
-            kind="glass"
-            icon="scan-outline"
-            label={t('gate.rescan')}
-            busy={confirm.busy}
-            onPress={scanner.rescan}
-            className="min-h-14"
-          />
+          </View>
         </View>
-      </View>
+      </TextGrowth>
     </Modal>
   );
 }

@@ -8,7 +8,7 @@ import { HOUR, MINUTE } from './site-time';
 export const offerKinds = ['course', 'trip'] as const;
 export type OfferKind = (typeof offerKinds)[number];
 
-export const CANCEL_CUT_OFF: Record<OfferKind, number> = { course: 24 * HOUR, trip: HOUR };
+const CANCEL_CUT_OFF: Record<OfferKind, number> = { course: 24 * HOUR, trip: HOUR };
 /** Departures this far apart, or less, overlap. */
 export const OVERLAP = 30 * MINUTE;
 export const MOST_REPEAT_DAYS = 366;

@@ -12,7 +12,7 @@ export const SESSION_BYTES = 16;
 export const SALT_BYTES = 6;
 export const SIGNATURE_BYTES = 16;
 export const TIME_BYTES = 6;
-export const CLAIM_BYTES = SESSION_BYTES + SALT_BYTES + TIME_BYTES;
+const CLAIM_BYTES = SESSION_BYTES + SALT_BYTES + TIME_BYTES;
 
 const PREFIX = 'W1.';
 

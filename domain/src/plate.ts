@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { failWith, type Problem } from './problems';
 
-export function normalPlate(typed: string): string {
+function normalPlate(typed: string): string {
   // Upper-casing can split a letter from its accent, so they are joined again.
   return typed.normalize('NFKC').replace(/\s/g, '').toUpperCase().normalize('NFC');
 }

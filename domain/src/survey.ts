@@ -4,7 +4,7 @@ import { failWith, type Problem } from './problems';
 
 export const surveyStatuses = ['open', 'draft', 'closed'] as const;
 export const questionKinds = ['rating', 'choice', 'text'] as const;
-export const RATINGS = [1, 2, 3, 4, 5];
+const RATINGS = [1, 2, 3, 4, 5];
 export const MOST_QUESTIONS = 30;
 export const TEXT_ANSWER_LIMIT = 1000;
 

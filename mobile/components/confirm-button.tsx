@@ -20,7 +20,10 @@ interface Props {
 export function ConfirmButton({ icon, words, onConfirm, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { run, busy, failure } = useWrite(async () => (await onConfirm()) ?? { data: null });
+  // Null means that another write on the screen is under way, and this one was not sent.
+  const { run, busy, failure } = useWrite(
+    async () => (await onConfirm()) ?? { error: { status: 0, code: 'server_error' } },
+  );
 
   async function confirm(): Promise<void> {
     const reply = await run(null);

@@ -32,6 +32,8 @@ export function createSend({ clock, token, onReply }: Options): Send {
   const client = create({ baseURL: serverUrl, timeout: 15_000, validateStatus: null });
   client.interceptors.request.use((request) => {
     if (token) request.headers.Authorization = `Bearer ${token}`;
+    // With no body, some of axios's adapters label a write as a form, which the server refuses.
+    if (request.method !== 'get') request.data ??= {};
     return request;
   });
 

@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import { AppState, Platform } from 'react-native';
 import { openTab, person, startApp, startSignedIn, tap } from './app';
 import { phone } from './phone';
@@ -12,6 +13,10 @@ test('a worker picks a day with the phone’s date picker, and books a seat from
   const worker = await startSignedIn();
   await tap('Buses');
   await tap(/^Date: /);
+  const picker = screen.UNSAFE_getByType(DateTimePicker).props;
+  // The list's answer draws the screen again, which must not make Android's dialog reopen.
+  await screen.findByText('No buses to book');
+  if (Platform.OS === 'android') expect(screen.UNSAFE_getByType(DateTimePicker).props).toEqual(picker);
   act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 7, 27, 0, 15)));
   if (Platform.OS === 'ios') await tap('Done');
   await tap(new RegExp(`^Fri 27 Aug.*${name}`));
@@ -64,4 +69,18 @@ test('biometric unlock covers the app at start and after time away, until the fi
   become('active');
   later.mockRestore();
   expect(screen.getByText('Workplace is locked')).toBeOnTheScreen();
+});
+
+test('an admin sets a photo from the phone’s library, and it is fetched with the sign-in', async () => {
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: 'assets/icon.png', width: 1, height: 1 }] });
+  const { fullName } = await person();
+  await startSignedIn({ roles: ['admin'] });
+  await tap('People');
+  fireEvent.changeText(await screen.findByLabelText('Search'), fullName);
+  await tap(new RegExp(`^${fullName}`));
+  await tap('Add photo');
+  const photo = await screen.findByLabelText(`Photo of ${fullName}`);
+  expect(JSON.stringify(photo.props.source)).toMatch('data:image/jpeg;base64,/9j/');
 });

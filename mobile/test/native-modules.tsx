@@ -64,6 +64,18 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-file-system', () => ({
+  File: function (path: string) {
+    const bytes = require('node:fs').readFileSync(path);
+    return { name: path, size: bytes.length, arrayBuffer: async () => bytes };
+  },
+}));
+
 jest.mock('expo-local-authentication', () => ({
   hasHardwareAsync: async () => true,
   isEnrolledAsync: async () => true,

@@ -2,7 +2,7 @@ import { HOUR, iso } from '@workplace/domain/site-time';
 import { expect } from 'vitest';
 import { openSite } from './site';
 
-export const NOW = Date.parse('2027-01-06T06:00:00Z');
+const NOW = Date.parse('2027-01-06T06:00:00Z');
 export const inHours = (hours: number) => iso(NOW + hours * HOUR);
 export const van = { plate: 'AB12CD', make: 'Toyota', model: 'Hilux', colour: 'White', type: 'van' };
 export const questions = [

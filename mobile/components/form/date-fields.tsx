@@ -14,6 +14,7 @@ export function FormDate(props: FieldProps): ReactElement {
     <DateField
       {...labels}
       mode="date"
+      clearable={props.optional}
       value={value ?? ''}
       onChange={(date) => onChange(props.optional && !date ? undefined : date)}
     />

@@ -27,7 +27,13 @@ export function useTripFilter(
     params: { date: dateInput.safeParse(date).data ?? '', routeId },
     fields: (
       <SideBySide>
-        <DateField mode="date" label={t('buses.date')} value={date} onChange={setDate} />
+        <DateField
+          mode="date"
+          clearable={!firstDate}
+          label={t('buses.date')}
+          value={date}
+          onChange={setDate}
+        />
         <SelectField label={t('buses.route')} options={options} value={routeId} onChange={setRouteId} />
       </SideBySide>
     ),

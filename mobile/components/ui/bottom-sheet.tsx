@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Locked } from '@/components/providers/locked';
 import { colors } from '@/constants/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -20,6 +21,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
   return (
     <Modal
       transparent
+      visible={!use(Locked)}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

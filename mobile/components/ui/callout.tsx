@@ -6,7 +6,7 @@ import { failureText } from '@/utils/failure-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-export const toneIcons: Record<Tone, IconName> = {
+const toneIcons: Record<Tone, IconName> = {
   good: 'checkmark-circle',
   caution: 'alert-circle',
   bad: 'warning',

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { formatDate, toLocalDate } from '@/utils/dates';
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
@@ -14,6 +15,8 @@ export interface DateFieldProps extends LabelProps {
   /** YYYY-MM-DD or HH:mm, or empty. Only what the picker shows is used, so the phone's zone plays no part. */
   value: string;
   onChange(value: string): void;
+  /** A phone's picker has no way to choose nothing, so this adds a button. */
+  clearable?: boolean;
 }
 
 function toPickerDate({ mode, value }: DateFieldProps): Date {
@@ -22,14 +25,16 @@ function toPickerDate({ mode, value }: DateFieldProps): Date {
 }
 
 export function DateField(props: DateFieldProps): ReactElement {
-  const { mode, value, onChange, ...labels } = props;
+  const { mode, value, onChange, clearable, ...labels } = props;
   const { t } = useTranslation();
   const [picked, setPicked] = useState<Date>();
-  const close = (): void => setPicked(undefined);
+  // Android's dialog opens afresh, losing the choice so far, whenever one of its callbacks is a new function.
+  const close = useLatestCallback(() => setPicked(undefined));
   function finish(date: Date): void {
     close();
     onChange(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
   }
+  const finishOnAndroid = useLatestCallback((_: unknown, date: Date) => finish(date));
 
   const shown = value && mode === 'date' ? formatDate(value, 'EEE d MMM yyyy') : value;
   return (
@@ -40,13 +45,20 @@ export function DateField(props: DateFieldProps): ReactElement {
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         onPress={() => setPicked(toPickerDate(props))}
       />
+      {clearable && value !== '' && (
+        <Button
+          kind="quiet"
+          label={t('common.clear', { label: labels.label })}
+          onPress={() => onChange('')}
+        />
+      )}
       {/* Android's picker is a dialog with its own buttons; iOS's is a view that needs them. */}
       {picked && Platform.OS === 'android' && (
         <DateTimePicker
           is24Hour
           mode={mode}
           value={picked}
-          onValueChange={(_, date) => finish(date)}
+          onValueChange={finishOnAndroid}
           onDismiss={close}
         />
       )}

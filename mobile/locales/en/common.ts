@@ -5,6 +5,7 @@ export const common = {
     appName: 'Workplace',
     back: 'Back',
     close: 'Close',
+    clear: 'Clear {{label}}',
     goBack: 'Go back',
     reason: 'Reason: {{reason}}',
     span: '{{from}} to {{to}}',

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from './errors';
 
 /** A whole site may share one address, so this leaves room for 3,000 people to sign in twice in a minute. */
-export const SIGN_IN_CALLS_A_MINUTE = 12_000;
+const SIGN_IN_CALLS_A_MINUTE = 12_000;
 export const WRITES_A_MINUTE = 1200;
 
 /** Counted by each server for itself. The limits on sign-in codes are in the database. */

@@ -2,6 +2,7 @@ import { MINUTE } from '@workplace/domain/site-time';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard, View } from 'react-native';
+import { Locked } from '@/components/providers/locked';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -62,11 +63,11 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactElement 
     return () => appState.remove();
   }, [enabled]);
   return (
-    <>
+    <Locked value={locked}>
       <View aria-hidden={locked} collapsable={false} className="flex-1">
         {children}
       </View>
       {locked && <LockScreen onUnlock={unlock} />}
-    </>
+    </Locked>
   );
 }

@@ -1,6 +1,7 @@
 import type { RowError } from '@workplace/domain/people-import';
 import { roles, userInput, type Role, type UserInput } from '@workplace/domain/person';
 import { parseOptions, problemOf, type Problem } from '@workplace/domain/problems';
+import { foldedText } from '../people/rows';
 import { columnNamed, type Column } from './columns';
 import { dateReader } from './dates';
 import type { Sheet, SheetRow } from './read-sheet';
@@ -16,9 +17,8 @@ export interface PeopleReader {
 }
 
 function readRoles(text: string): Role[] | Problem {
-  const words = text
-    .toLowerCase()
-    .split(/(?:[\s,;|/+&]|\band\b)+/)
+  const words = foldedText(text)
+    .split(/(?:[\s.,;|/+&]|\band\b)+/)
     .filter(Boolean);
   const named = words.map((word) => (word === 'administrator' ? 'admin' : word));
   const value = named.find((word) => !roles.includes(word as Role));

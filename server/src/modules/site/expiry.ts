@@ -5,7 +5,7 @@ import type { Tables } from '../../db/schema';
 import type { Services } from '../../platform/call';
 
 /** As long as a sign-in, so a phone can repeat a write for as long as it can reach the server at all. */
-export const KEY_LIFE = 31 * DAY;
+const KEY_LIFE = 31 * DAY;
 // One transaction must stay short, since the gate's writes wait for it on SQLite.
 const AT_ONCE = 200;
 

@@ -59,7 +59,7 @@ function Report({ file, dryRun, report }: Outcome): ReactElement {
             tone="bad"
             title={t(error.column ? 'peopleImport.cell' : 'peopleImport.row', {
               row: error.row,
-              column: error.column,
+              column: error.column ?? '',
             })}
             lines={[failureText(error)]}
           />

@@ -1,27 +1,24 @@
-import type { User } from '@workplace/domain/person';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ListScreen } from '@/components/ui/list-screen';
 import { SideBySide } from '@/components/ui/side-by-side';
-import { TextField } from '@/components/ui/text-field';
 import { NEW } from '@/constants/routes';
-import { usePages } from '@/hooks/api/use-read';
 import { useGo } from '@/hooks/use-go';
-import { useSettled } from '@/hooks/use-settled';
 import { useToday } from '@/hooks/use-site-time';
 import { statusPill } from '@/utils/status-pill';
+import { usePeopleSearch } from '../_components/people-search';
 import { standingOf } from './_components/standing';
 
 export default function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const today = useToday();
-  const [search, setSearch] = useState('');
+  const { field, read } = usePeopleSearch();
   return (
     <ListScreen
       title={t('admin.screens.People')}
-      read={usePages<User>('/admin/people', { search: useSettled(search) })}
+      read={read}
       empty={{ icon: 'search-outline', title: t('people.noMatch') }}
       row={(user) => ({
         icon: 'person-outline',
@@ -44,13 +41,7 @@ export default function PeopleScreen(): ReactElement {
           onPress={() => go.to('PeopleImport')}
         />
       </SideBySide>
-      <TextField
-        label={t('people.search')}
-        hint={t('people.searchHint')}
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-      />
+      {field}
     </ListScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-camera';
-import { useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
+import { Locked } from '@/components/providers/locked';
 import { RoundButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { CameraBlocked } from './camera-blocked';
@@ -17,6 +18,7 @@ export function Viewfinder({
 }): ReactElement {
   const { t } = useTranslation();
   const [permission, ask, recheck] = useCameraPermissions({ request: true });
+  const locked = use(Locked);
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
 
@@ -35,7 +37,7 @@ export function Viewfinder({
   }
   return (
     <View className="h-[44vh] min-h-56 items-center justify-center gap-3 overflow-hidden rounded-tile bg-ink">
-      {permission && (
+      {permission && !locked && (
         <CameraView
           style={StyleSheet.absoluteFill}
           enableTorch={torch}

@@ -1,4 +1,3 @@
-import type { Page } from '@workplace/domain/fields';
 import type { Person } from '@workplace/domain/person';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,26 +5,17 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Loaded, Placeholder } from '@/components/ui/read-state';
 import { PickerOpener } from '@/components/ui/select-field';
-import { TextField } from '@/components/ui/text-field';
-import { useRead } from '@/hooks/api/use-read';
-import { useSettled } from '@/hooks/use-settled';
+import { usePeopleSearch } from '../../_components/people-search';
 
 function Search({ onPick }: { onPick(person: Person | undefined): void }): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const read = useRead<Page<Person>>('/admin/people', { search: useSettled(search) });
+  const { field, read } = usePeopleSearch();
   return (
     <>
-      <TextField
-        label={t('people.search')}
-        hint={t('people.searchHint')}
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-      />
+      {field}
       <ListRow bare icon="people-outline" title={t('people.everyone')} onPress={() => onPick(undefined)} />
       <Loaded read={read}>
-        {({ items }) =>
+        {(items) =>
           items.length === 0 ? (
             <Placeholder icon="search-outline" title={t('people.noMatch')} />
           ) : (

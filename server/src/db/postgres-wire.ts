@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import pg from 'pg';
 import type { Statement } from './query';
 import { StoreUnavailable, type Execute } from './store';
@@ -8,6 +9,9 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** Of the reads that arrive together, this many share a connection. */
 const READS_TOGETHER = 12;
+const LONGEST_READ = 10_000;
+
+const socketOf = (client: pg.PoolClient): Duplex => (client as unknown as pg.Client).connection.stream;
 
 export function rethrow(error: unknown): never {
   // Classes 08, 53 and 57 are a lost connection, exhausted resources and a shutdown.
@@ -17,7 +21,7 @@ export function rethrow(error: unknown): never {
 
 /** Statements sent in one turn leave in one packet: a system call costs more than most of them do. */
 export function sendOn(client: pg.PoolClient, statement: Statement<unknown>): ReturnType<Execute> {
-  const { stream } = (client as unknown as pg.Client).connection;
+  const stream = socketOf(client);
   if (!stream.writableCorked) {
     stream.cork();
     process.nextTick(() => stream.uncork());
@@ -37,6 +41,14 @@ export function sendOn(client: pg.PoolClient, statement: Statement<unknown>): Re
   );
 }
 
+/** Every call starts with a read, so cutting off a silent connection here turns a hang into a 503. */
+async function releaseAfter(client: pg.PoolClient, answers: Promise<unknown>[]): Promise<void> {
+  const timer = setTimeout(() => socketOf(client).destroy(), LONGEST_READ);
+  await Promise.allSettled(answers);
+  clearTimeout(timer);
+  client.release();
+}
+
 /** Prepared reads are the quick ones, so they can queue behind each other. Any other gets a connection to itself. */
 export function readerOn(pool: pg.Pool): Execute {
   let shared: { client: Promise<pg.PoolClient>; answers: Promise<unknown>[] } | undefined;
@@ -48,7 +60,7 @@ export function readerOn(pool: pg.Pool): Execute {
       return pool.connect().catch(rethrow);
     });
     client.then(
-      (taken) => Promise.allSettled(answers).then(() => taken.release()),
+      (taken) => releaseAfter(taken, answers),
       () => {},
     );
     return { client, answers };

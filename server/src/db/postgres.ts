@@ -53,7 +53,12 @@ function listen(
 }
 
 export async function openPostgres(connectionString: string, version: number): Promise<Store> {
-  const config = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const migrator = new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool(config) }) });
   await migrate(migrator, version).finally(() => migrator.destroy());
 

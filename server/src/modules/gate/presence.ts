@@ -29,6 +29,8 @@ export async function reviewPresence(db: Transaction, userId: string): Promise<v
     .where('userId', '=', userId)
     .orderBy('at', 'desc')
     .orderBy('id', 'desc');
-  const last = (await db.all(newestFirst)).find(isPassage);
+  // It is nearly always among the last few, and a person may have years of events.
+  const last =
+    (await db.all(newestFirst.limit(10))).find(isPassage) ?? (await db.all(newestFirst)).find(isPassage);
   if (last) notePassage(db, last);
 }

@@ -68,7 +68,7 @@ function EditVehicle({ id }: { id: string }): ReactElement {
       <Loaded read={read}>
         {(vehicle) => (
           <>
-            <VehicleForm key={vehicle.updatedAt} vehicle={vehicle} />
+            <VehicleForm key={id} vehicle={vehicle} />
             <ConfirmButton
               icon="trash-outline"
               words={t('vehicles.remove', { returnObjects: true })}

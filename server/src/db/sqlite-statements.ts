@@ -14,7 +14,8 @@ interface Read {
 const found = (rows: unknown[]): Outcome => ({ rows, changed: rows.length });
 
 function prepare(connection: Database.Database, statement: Statement<unknown>): Run {
-  const sql = statement.sql.replace(/\$\d+/g, '?');
+  // SQLite compiles a statement anew for each value of a parameter that it has statistics on. The plus hides the value.
+  const sql = statement.sql.replace(/\$\d+/g, statement.name ? '+?' : '?');
   const plain = connection.prepare(sql);
   if (!plain.reader) return (parameters) => ({ rows: [], changed: plain.run(parameters).changes });
   if (!statement.asJson) return (parameters) => found(plain.all(parameters));

@@ -3,100 +3,13 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import { toStatement } from './query';
-import { groupReads, runnerOn } from './sqlite-statements';
-import { dbOver, StoreUnavailable, type Store, type TableRows, type Transaction } from './store';
+import { groupCommit, LONGEST_WAIT } from './sqlite-commits';
+import { groupReads } from './sqlite-statements';
+import { dbOver, type Store, type TableRows } from './store';
 
 export const IN_MEMORY = ':memory:';
-
-/** For a command in another process, such as an import, to finish its write. */
-const LONGEST_WAIT = 60_000;
-
-interface Job {
-  work: (tx: Transaction) => Promise<unknown>;
-  resolve: (result: unknown) => void;
-  reject: (error: unknown) => void;
-}
-
-/** SQLite's own way of waiting would hold up every read too. */
-async function beginWriting(connection: Database.Database): Promise<void> {
-  for (const giveUpAt = Date.now() + LONGEST_WAIT; Date.now() < giveUpAt; await sleep(2)) {
-    try {
-      return void connection.exec('begin immediate');
-    } catch (error) {
-      if (!(error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
-    }
-  }
-  throw new StoreUnavailable('Another program is holding the database');
-}
-
-/**
- * Writes that arrive together share one commit, and so one fsync. Each runs alone in its
- * own savepoint, and none is answered until the commit is on disk.
- */
-function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Store['write'] {
-  const execute = runnerOn(connection);
-  const { all, first, run } = dbOver(async (statement) => execute(statement));
-  const defer: Transaction['defer'] = (write) => void execute(toStatement(write));
-  const savepoint = connection.prepare('savepoint job');
-  const release = connection.prepare('release job');
-  let waiting: Job[] = [];
-  let busy = false;
-
-  /** Gives what to do once the commit has succeeded. */
-  async function runJob(job: Job): Promise<() => void> {
-    const topics: string[] = [];
-    savepoint.run();
-    try {
-      // SQLite has one writer at a time, so every lock is already held.
-      const result = await job.work({
-        all,
-        first,
-        run,
-        defer,
-        lock: () => {},
-        wake: (topic) => topics.push(topic),
-      });
-      release.run();
-      return () => {
-        job.resolve(result);
-        for (const topic of topics) wakeUps.emit(topic);
-      };
-    } catch (error) {
-      // A full disk or an I/O error ends the whole transaction.
-      if (!connection.inTransaction) throw error;
-      connection.exec('rollback to job; release job');
-      return () => job.reject(error);
-    }
-  }
-
-  async function commitWaiting(): Promise<void> {
-    const jobs = waiting;
-    waiting = [];
-    try {
-      await beginWriting(connection);
-      const answers: (() => void)[] = [];
-      for (const job of jobs) answers.push(await runJob(job));
-      connection.exec('commit');
-      for (const answer of answers) answer();
-    } catch (error) {
-      if (connection.inTransaction) connection.exec('rollback');
-      for (const job of jobs) job.reject(error);
-    }
-    busy = waiting.length > 0;
-    if (busy) setImmediate(commitWaiting);
-  }
-
-  return <Result>(work: (tx: Transaction) => Promise<Result>) =>
-    new Promise<Result>((resolve, reject) => {
-      waiting.push({ work, resolve: resolve as Job['resolve'], reject });
-      if (!busy) setImmediate(commitWaiting);
-      busy = true;
-    });
-}
 
 async function* snapshot(file: string, tables: TableRows['table'][]): AsyncGenerator<TableRows> {
   const connection = new Database(file, { readonly: true });

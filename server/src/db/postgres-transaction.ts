@@ -36,6 +36,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   let connection: Promise<pg.PoolClient> | undefined;
   let deferred: Statement<unknown>[] = [];
+  const topics: string[] = [];
   // The connection is pipelined and runs statements in order, so those with no result are not waited for.
   const unawaited: Promise<unknown>[] = [];
 
@@ -67,7 +68,7 @@ export async function transact<Result>(
       Promise.all(unawaited).then(() => Promise.reject(error)),
     );
   };
-  function call(name: string, sql: string, ...parameters: string[]): void {
+  function call(name: string, sql: string, ...parameters: unknown[]): void {
     catchUp();
     post({ name, sql, parameters });
   }
@@ -80,8 +81,10 @@ export async function transact<Result>(
       run,
       defer: (write) => void deferred.push(toStatement(write)),
       lock: (name) => call('lock', 'select pg_advisory_xact_lock(hashtextextended($1, 0))', name),
-      wake: (topic) => call('wake', 'select pg_notify($1, $2)', CHANNEL, topic),
+      wake: (topic) => void topics.push(topic),
     });
+    if (topics.length > 0)
+      call('wake', 'select pg_notify($1, topic) from unnest($2::text[]) topic', CHANNEL, topics);
     const writes = takeDeferred();
     if (connection || writes.length > 1) {
       catchUp(writes);

@@ -29,12 +29,11 @@ export function sendOn(client: pg.PoolClient, statement: Statement<unknown>): Re
   const { sql, parameters, name, asJson } = statement;
   const text = asJson ? `select json_agg(found) as json from (${sql}) found` : sql;
   return new Promise<pg.QueryResult>((resolve, reject) => {
-    // A ready-made Query spares the driver a copy of its configuration.
-    client.query(
-      new pg.Query({ text, values: parameters as unknown[], name }, (error, result) =>
-        error ? reject(error) : resolve(result),
-      ),
+    // Given as text and not as options, which the driver is slow to copy.
+    const request = new pg.Query(text, parameters as unknown[], (error, result) =>
+      error ? reject(error) : resolve(result),
     );
+    client.query(Object.assign(request, { name }));
   }).then(
     ({ rows, rowCount }) => ({ rows: asJson ? (rows[0].json ?? []) : rows, changed: rowCount ?? 0 }),
     rethrow,

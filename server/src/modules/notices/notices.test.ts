@@ -81,6 +81,22 @@ test('with the mail server down the notice is in the inbox, and the mail follows
   await expect.poll(() => smtp.received, patiently).toMatchObject([{ to: [admin.email] }]);
 });
 
+test('an address that the mail server refuses is tried again alone, and the other admins are mailed once', async () => {
+  const site = await openSite();
+  const [worker, refused, other] = [await site.person(), await site.admin(), await site.admin()];
+  const send = site.mailbox.send.bind(site.mailbox);
+  site.mailbox.send = (mail) => (mail.to === refused.email ? Promise.reject(new Error('full')) : send(mail));
+  await worker.post('/fatigue', assessment(14));
+  await expect
+    .poll(() => site.rows('mailOutbox'), patiently)
+    .toMatchObject([{ userId: refused.id, dueAt: site.clock.now() + 1000 }]);
+
+  site.mailbox.send = send;
+  site.advance(1000);
+  await expect.poll(() => site.rows('mailOutbox'), patiently).toEqual([]);
+  expect([refused, other].map(({ email }) => site.mailbox.read(email).length)).toEqual([1, 1]);
+});
+
 test('a server killed just after it answered loses neither the notice nor the mail', async () => {
   const now = new Date().toISOString();
   const before = await openSite({ now });

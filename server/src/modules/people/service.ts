@@ -1,5 +1,6 @@
 import type { User, UserInput } from '@workplace/domain/person';
-import { insertRow, query, rowById, updateRow } from '../../db/query';
+import { sql } from 'kysely';
+import { insertRow, prepared, query, rowById, updateRow } from '../../db/query';
 import type { Db, Transaction } from '../../db/store';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
@@ -19,11 +20,13 @@ export async function readUser(db: Db, id: string): Promise<User> {
   return toUser(found(await db.first(rowById('users', id))));
 }
 
+// A literal, so that the kept plan can count on admins being few.
+const activeAdmins = prepared(() =>
+  query.selectFrom('users').select('id').where('isAdmin', '=', sql.lit<1>(1)).where('active', '=', 1),
+);
+
 export async function activeAdminIds(db: Db): Promise<string[]> {
-  const admins = await db.all(
-    query.selectFrom('users').select('id').where('isAdmin', '=', 1).where('active', '=', 1),
-  );
-  return admins.map(({ id }) => id);
+  return (await db.all(activeAdmins({}))).map(({ id }) => id);
 }
 
 /** Undoes the write if it has left the site with nobody to run it. */

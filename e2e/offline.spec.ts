@@ -128,6 +128,12 @@ test('a High result made offline says that nobody knows, outlasts a kill, and is
   await page.reload();
   await tap(page, 'Done');
   await expect(shown(page, 'A square is a result not sent yet')).toBeVisible();
+  await openTab(page, 'Profile');
+  await tap(page, '1 form is waiting to be sent');
+  await expect(shown(page, 'Probably doze')).toBeVisible();
+  await expect(button(page, 'Discard')).toBeHidden();
+  await tap(page, 'Back');
+  await openTab(page, 'Home');
   await tap(page, /^14 \/ 20, .*Not sent yet/);
 
   await setSignal(page, true);

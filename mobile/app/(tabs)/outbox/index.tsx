@@ -10,7 +10,7 @@ import { Placeholder } from '@/components/ui/read-state';
 import { Screen } from '@/components/ui/screen';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { useWrite } from '@/hooks/api/use-write';
-import { useAccount } from '@/hooks/auth/use-account';
+import { useAccount, useSettings } from '@/hooks/auth/use-account';
 import { useSiteFormat } from '@/hooks/use-site-time';
 import { NOT_SAVED } from '@/services/http';
 import type { QueuedWrite } from '@/services/write-queue';
@@ -23,6 +23,7 @@ const PATIENCE = 5000;
 function WriteCard({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
   const { queue } = useAccount();
+  const settings = useSettings();
   const { dayAndTime } = useSiteFormat();
   const [asking, setAsking] = useState(false);
   const { key, kind, refusal, completedAt } = write;
@@ -54,7 +55,7 @@ function WriteCard({ write }: { write: QueuedWrite }): ReactElement {
       <FailureCallout failure={refusal ?? act.failure} />
       <FactRows facts={writeFacts(write)} />
       <SideBySide>
-        {mayDiscard(write) && (
+        {mayDiscard(write, settings) && (
           <Button kind="secondary" label={t('outbox.discard')} onPress={() => setAsking(true)} />
         )}
         <Button label={t('common.retry')} busy={act.busy} onPress={() => act.run('retry')} />

@@ -1,4 +1,5 @@
 import { declarationOutcome } from '@workplace/domain/declaration';
+import { fatigueLevel, fatigueScore, type FatigueThresholds } from '@workplace/domain/fatigue';
 import { declarationFacts } from '@/components/declaration-facts';
 import { answerFacts } from '@/components/fatigue/levels';
 import type { Fact } from '@/components/ui/facts';
@@ -17,8 +18,10 @@ export function writeFacts({ kind, body, entered = [] }: QueuedWrite): Fact[] {
   }
 }
 
-/** Discarding a waiting referral would be a way to override it. */
-export function mayDiscard({ kind, body, refusal }: QueuedWrite): boolean {
-  if (refusal || kind !== 'declaration') return true;
-  return declarationOutcome(queuedDeclaration({ body }).answers) === 'cleared';
+/** Discarding a waiting referral would override it, and discarding a waiting High would lose its notice. */
+export function mayDiscard({ kind, body, refusal }: QueuedWrite, limits: FatigueThresholds): boolean {
+  if (refusal) return true;
+  if (kind === 'fatigue')
+    return fatigueLevel(fatigueScore(queuedFatigueAnswers({ body })), limits) !== 'high';
+  return kind !== 'declaration' || declarationOutcome(queuedDeclaration({ body }).answers) === 'cleared';
 }

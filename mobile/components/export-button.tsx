@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/hooks/api/use-write';
 import { useAccount } from '@/hooks/auth/use-account';
-import { saveCsv } from '@/services/download';
+import { saveCsv } from '@/services/saved-files';
 import { NOT_SAVED } from '@/services/http';
 import type { Address } from '@/store/api';
 import { Button } from './ui/button';

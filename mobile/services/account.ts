@@ -10,6 +10,7 @@ import { createSend, type Failure, type Send } from './http';
 import { forgetBatch, keepToppedUp, readBatch } from './offline-codes';
 import { Photos } from './photos';
 import { LocalPush, type PushService } from './push';
+import { forgetFiles } from './saved-files';
 import { ServerClock } from './server-clock';
 import { forgetSignIn, type SignInRecord } from './sign-in-record';
 import { Vault } from './vault';
@@ -48,6 +49,8 @@ export async function wipeAccount({ userId }: SignInRecord): Promise<void> {
   alerts.schedule([]).catch(() => {});
   await forgetBatch();
   await (await Vault.open(userId)).wipe(isQueued);
+  // A file that will not go must not keep the sign-out from reaching the server.
+  await forgetFiles().catch(() => {});
 }
 
 /** Starts from `fresh` after a sign-in, and otherwise from the phone alone, with no wait for the network. */

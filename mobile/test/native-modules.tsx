@@ -70,11 +70,20 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('expo-file-system', () => ({
-  File: function (path: string) {
-    const bytes = require('node:fs').readFileSync(path);
-    return { name: path, size: bytes.length, arrayBuffer: async () => bytes };
+  Paths: { cache: 'cache:' },
+  File: function (...parts: string[]) {
+    const uri = parts.join('/');
+    if (uri.startsWith('cache:'))
+      return { uri, create() {}, write: (text: string) => mockPhone.cache.set(uri, text) };
+    const bytes = require('node:fs').readFileSync(uri);
+    return { name: uri, size: bytes.length, arrayBuffer: async () => bytes };
+  },
+  Directory: function (...parts: string[]) {
+    const inside = [...mockPhone.cache.keys()].filter((uri) => uri.startsWith(`${parts.join('/')}/`));
+    return { exists: inside.length > 0, delete: () => inside.forEach((uri) => mockPhone.cache.delete(uri)) };
   },
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-local-authentication', () => ({
   hasHardwareAsync: async () => true,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { tokensOf } from '@workplace/domain/offline-batch';
+import { shareAsync } from 'expo-sharing';
 import { readBatch } from '@/services/offline-codes';
 import { Vault } from '@/services/vault';
 import { declare, openTab, startApp, startSignedIn, tap } from './app';
@@ -18,6 +19,19 @@ test('12 hours of codes fit a keychain that refuses values over 2,048 bytes, and
   await tap('Sign out');
   await screen.findByLabelText('Work e-mail');
   expect([...phone.keychain.keys()].filter((name) => name !== 'owed-sign-outs')).toEqual([]);
+});
+
+test('an export goes to the share sheet, and leaves the phone at sign-out', async () => {
+  await startSignedIn({ roles: ['admin'] });
+  await tap('Fatigue overview');
+  await tap('Export as CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(phone.cache.get(jest.mocked(shareAsync).mock.lastCall![0])).toMatch(/^\uFEFFDate,Time/);
+
+  await openTab('Profile');
+  await tap('Sign out');
+  await screen.findByLabelText('Work e-mail');
+  expect(phone.cache.size).toBe(0);
 });
 
 test('netinfo saying offline does not stop a form while the server answers, and what is cached is encrypted', async () => {

@@ -1,5 +1,6 @@
 /** The state of the phone's native side, for tests to set and read. */
 export const phone = {
+  cache: new Map<string, string>(),
   keychain: new Map<string, string>(),
   cameraAllowed: true,
   noticesAllowed: true,
@@ -10,6 +11,7 @@ export const phone = {
 
 beforeEach(() => {
   phone.keychain.clear();
+  phone.cache.clear();
   phone.cameraAllowed = true;
   phone.noticesAllowed = true;
   phone.fingerMatches = true;

@@ -3,3 +3,6 @@ export async function saveCsv(name: string, text: string): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** A browser's downloads are the person's own, and its pickers copy nothing. */
+export async function forgetFiles(): Promise<void> {}

@@ -60,6 +60,8 @@ export function iso(at: number): string {
   return `${dayText}${padded(time / HOUR)}:${padded((time / MINUTE) % 60)}:${padded((time / SECOND) % 60)}.${padded(time % SECOND, 3)}Z`;
 }
 
+export const isoOrNull = (at: number | null): string | null => (at === null ? null : iso(at));
+
 export function siteDate(at: number, timeZone: string): string {
   return iso(at + offsetAt(at, timeZone)).slice(0, 10);
 }

@@ -3,7 +3,7 @@ export const colors = {
   white: '#ffffff',
   black: '#000000',
   navy: '#0a1c63',
-  tile: { deep: '#0d1f6e', DEFAULT: '#1e3a8a', bright: '#1d4ed8', night: '#172554' },
+  tile: { deep: '#0d1f6e', DEFAULT: '#1e3a8a', bright: '#1d4ed8' },
   action: '#2563eb',
   tint: { DEFAULT: '#dbeafe', soft: '#eff6ff' },
   page: '#f8fafc',

@@ -12,20 +12,13 @@ export function Caption({ children }: { children: string }): ReactElement {
 
 interface Props {
   caption?: string;
-  /** Sits at the right of the caption. */
-  aside?: ReactNode;
   children: ReactNode;
 }
 
-export function Card({ caption, aside, children }: Props): ReactElement {
+export function Card({ caption, children }: Props): ReactElement {
   return (
     <View className="gap-3 rounded-card border border-line bg-white p-gutter">
-      {caption !== undefined && (
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Caption>{caption}</Caption>
-          {aside}
-        </View>
-      )}
+      {caption !== undefined && <Caption>{caption}</Caption>}
       {children}
     </View>
   );

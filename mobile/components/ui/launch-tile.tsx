@@ -12,7 +12,7 @@ interface Props {
   line: string;
   link: string;
   status?: PillProps;
-  shade: 'bg-tile-deep' | 'bg-tile' | 'bg-tile-night';
+  shade: 'bg-tile-deep' | 'bg-tile';
   onPress(): void;
 }
 

@@ -4,7 +4,7 @@ import { assessment, declaration } from '../../../test/answers';
 import { everyRow } from '../../../test/database';
 import { codesOf, openCatalogue, surveyAnswers, van } from '../../../test/offers';
 import { atOnce, openSite, type TestPerson } from '../../../test/site';
-import { setPhoto } from '../photos/routes';
+import { setPhoto } from '../photos/service';
 
 /** With a key, so that the reply is kept too. */
 const keyed = async (caller: TestPerson, method: string, url: string, body: object = {}) => {

@@ -1,5 +1,5 @@
 import { ASSESSMENTS_A_DAY, fatigueLevel, fatigueScore, type FatigueResult } from '@workplace/domain/fatigue';
-import { DAY, iso } from '@workplace/domain/site-time';
+import { DAY, iso, isoOrNull } from '@workplace/domain/site-time';
 import { randomInt } from 'node:crypto';
 import { insertRow } from '../../db/query';
 import type { Tables } from '../../db/schema';
@@ -7,7 +7,6 @@ import type { ReadCall, WriteCall } from '../../platform/call';
 import { found, Refusal } from '../../platform/errors';
 import { filingDate } from '../../platform/filing-date';
 import { newId } from '../../platform/ids';
-import { isoOrNull } from '../follow-ups/queries';
 import { openFollowUp } from '../follow-ups/service';
 import { lockPerson } from '../people/service';
 import { addToTally, countOnDate, latestResults } from './queries';

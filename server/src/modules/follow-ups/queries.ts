@@ -1,5 +1,5 @@
 import type { FollowUp } from '@workplace/domain/follow-up';
-import { iso } from '@workplace/domain/site-time';
+import { iso, isoOrNull } from '@workplace/domain/site-time';
 import type { InferResult } from 'kysely';
 import { query } from '../../db/query';
 import { personColumns, toPerson } from '../people/rows';
@@ -13,8 +13,6 @@ export const followUpsWithPeople = query
   .selectAll('followUps')
   .select('inside.since')
   .select([...personColumns, 'acknowledger.fullName as acknowledgerName', 'closer.fullName as closerName']);
-
-export const isoOrNull = (at: number | null): string | null => (at === null ? null : iso(at));
 
 export function toFollowUp(row: InferResult<typeof followUpsWithPeople>[number]): FollowUp {
   return {

@@ -5,11 +5,12 @@ import {
   followUpStatuses,
   followUpSummarySchema,
 } from '@workplace/domain/follow-up';
+import { isoOrNull } from '@workplace/domain/site-time';
 import { query } from '../../db/query';
 import type { Api } from '../../platform/api';
 import { found } from '../../platform/errors';
 import { queueRoutes } from '../../platform/queue-routes';
-import { followUpsWithPeople, isoOrNull, toFollowUp } from './queries';
+import { followUpsWithPeople, toFollowUp } from './queries';
 import { changeFollowUp, openAnswers } from './service';
 
 const openItems = query

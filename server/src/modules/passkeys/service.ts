@@ -7,7 +7,7 @@ import {
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
 import { MOST_PASSKEYS, type Passkey } from '@workplace/domain/passkey';
-import { iso, MINUTE } from '@workplace/domain/site-time';
+import { iso, isoOrNull, MINUTE } from '@workplace/domain/site-time';
 import { insertRow, query, unlessTaken, updateRow } from '../../db/query';
 import type { Tables } from '../../db/schema';
 import type { Db } from '../../db/store';
@@ -21,7 +21,7 @@ import type { RelyingParty } from './relying-party';
 const CHALLENGE_LIFE = 5 * MINUTE;
 
 export function toPasskey({ id, createdAt, lastUsedAt }: Tables['passkeys']): Passkey {
-  return { id, createdAt: iso(createdAt), lastUsedAt: lastUsedAt === null ? null : iso(lastUsedAt) };
+  return { id, createdAt: iso(createdAt), lastUsedAt: isoOrNull(lastUsedAt) };
 }
 
 export function passkeysOf(db: Db, userId: string): Promise<Tables['passkeys'][]> {

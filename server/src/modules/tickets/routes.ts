@@ -1,42 +1,18 @@
 import { pageOf } from '@workplace/domain/fields';
-import { iso } from '@workplace/domain/site-time';
 import {
   ownedTicketSchema,
   ticketDecision,
   ticketInput,
   ticketSchema,
   ticketStatuses,
-  type Ticket,
 } from '@workplace/domain/ticket';
 import { pageQuery, readPage } from '../../db/paging';
-import { insertRow, query, updateRow } from '../../db/query';
-import type { Tables } from '../../db/schema';
+import { query, updateRow } from '../../db/query';
 import type { Api } from '../../platform/api';
-import type { WriteCall } from '../../platform/call';
 import { Refusal } from '../../platform/errors';
-import { newId } from '../../platform/ids';
 import { queueRoutes } from '../../platform/queue-routes';
 import { personColumns, toPerson } from '../people/rows';
-
-function toTicket(row: Tables['tickets']): Ticket {
-  return { ...row, createdAt: iso(row.createdAt) };
-}
-
-export async function openTicket(
-  { db, user, now }: WriteCall,
-  input: Pick<Ticket, 'subject' | 'body'>,
-): Promise<Ticket> {
-  const row = {
-    id: newId(),
-    userId: user.id,
-    ...input,
-    status: 'open',
-    reply: null,
-    createdAt: now,
-  } as const;
-  await db.run(insertRow('tickets', row));
-  return toTicket(row);
-}
+import { openTicket, toTicket } from './service';
 
 export function ticketRoutes(api: Api): void {
   api.read(

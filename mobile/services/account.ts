@@ -97,6 +97,8 @@ export async function openAccount(
   const ownPhoto = (): string | null => (stopped ? null : store.getState().session.user.photoUrl);
   const photos = new Photos(send, vault, ownPhoto);
   const connection = watchConnection(store, send, { onBack: queue.drain, onProfile: prepareForOffline });
+  // The signal that let them sign in may not last.
+  if (fresh) prepareForOffline();
 
   function prepareForOffline(): void {
     codes.topUp();

@@ -57,6 +57,17 @@ test('answers outlast leaving and a reload, and the limit is told before the for
   await expect(shown(page, 'Today: Moderate')).toBeVisible();
 });
 
+test('a history that cannot be read is not shown as an empty one', async ({ site }) => {
+  const page = await site.device({ serviceWorkers: 'block' });
+  await page.route(`${site.url}/fatigue`, (route) =>
+    route.fulfill({ status: 500, headers: { 'x-server-time': String(site.clock.now()) }, json: {} }),
+  );
+  await site.signedIn({}, page);
+  await tap(page, /^Fatigue/);
+  await expect(shown(page, 'This could not be loaded')).toBeVisible();
+  await expect(page.getByText(/No score yet|left today/)).toHaveCount(0);
+});
+
 for (const [name, scores] of Object.entries({
   'no results': [],
   'one result': [20],

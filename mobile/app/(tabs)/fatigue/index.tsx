@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { Placeholder, ReadState, Spinner } from '@/components/ui/read-state';
 import { Screen } from '@/components/ui/screen';
-import { useFatigue, type OwnResult } from '@/hooks/api/use-fatigue';
+import { useFatigue, type Fatigue } from '@/hooks/api/use-fatigue';
 import { useGo } from '@/hooks/use-go';
 import { useSiteFormat } from '@/hooks/use-site-time';
 import { CrashGuard } from '../_components/crash-guard';
@@ -17,15 +17,12 @@ import { LimitReached } from './_components/limit-reached';
 
 const HistoryChart = lazy(() => import('./_components/history-chart'));
 
-function LatestHero({
-  latest,
-  leftToday,
-}: {
-  latest: OwnResult | undefined;
-  leftToday: number;
-}): ReactElement {
+function LatestHero({ read, results: [latest], leftToday }: Fatigue): ReactElement {
   const { t } = useTranslation();
   const { dayAndTime } = useSiteFormat();
+  // A history that could not be read is not an empty one.
+  if (!latest && !read.data)
+    return <HeroCard icon="moon" label={t('fatigue.latest')} figure={t('common.unknown')} />;
   const left = t('fatigue.leftToday', { count: leftToday });
   return (
     <HeroCard
@@ -42,13 +39,10 @@ export default function FatigueScreen(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const { dayAndTime } = useSiteFormat();
-  const { read, results, leftToday } = useFatigue();
+  const fatigue = useFatigue();
+  const { read, results, leftToday } = fatigue;
   return (
-    <Screen
-      title={t('fatigue.title')}
-      read={read}
-      hero={<LatestHero latest={results[0]} leftToday={leftToday} />}
-    >
+    <Screen title={t('fatigue.title')} read={read} hero={<LatestHero {...fatigue} />}>
       {leftToday > 0 ? (
         <Button icon="play" label={t('fatigue.start')} onPress={() => go.to('FatigueForm')} />
       ) : (

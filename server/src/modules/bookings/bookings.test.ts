@@ -161,3 +161,8 @@ test('a repeated trip keeps its time on the site’s clocks across a clock chang
   expect((await admin.post('/admin/trips', tooLong)).body.field).toBe('repeatUntil');
   expect(await site.rows('offers')).toHaveLength(45);
 });
+
+test('the roster of a course that does not exist is not found, and not empty', async () => {
+  const { admin } = await openCatalogue();
+  expect((await admin.get('/admin/courses/none/bookings')).status).toBe(404);
+});

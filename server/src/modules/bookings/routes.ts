@@ -5,7 +5,7 @@ import { namePageQuery, pageQuery, readPage } from '../../db/paging';
 import { query } from '../../db/query';
 import { filter, type Api } from '../../platform/api';
 import { personColumns, toPerson } from '../people/rows';
-import { bookingsWithOffers, isHeld, toBooking } from './queries';
+import { bookingsWithOffers, isHeld, readOffer, toBooking } from './queries';
 import { bookSeat, cancelSeat, markAttendance } from './seats';
 
 export function bookingRoutes(api: Api): void {
@@ -38,15 +38,15 @@ export function bookingRoutes(api: Api): void {
         query: namePageQuery,
         answer: pageOf(rosterEntrySchema),
       },
-      ({ db }, { id, query: { cursor } }) => {
+      async (call, { id, query: { cursor } }) => {
+        const offer = await readOffer(call, kind, id);
         const roster = bookingsWithOffers
           .innerJoin('users', 'users.id', 'bookings.userId')
           .select([...personColumns, 'users.searchText'])
-          .where('offerId', '=', id)
-          .where('offers.kind', '=', kind)
+          .where('offerId', '=', offer.id)
           .where(isHeld);
         return readPage(
-          db,
+          call.db,
           query.selectFrom(roster.as('roster')).selectAll(),
           { by: 'roster.searchText', direction: 'asc', after: cursor },
           (row) => ({ ...toBooking(row), person: toPerson(row) }),

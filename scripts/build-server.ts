@@ -1,12 +1,14 @@
-// Bundles the `workplace` command into one file, with every library but the two that hold native code.
+// Bundles the `workplace` command and its commit thread, with every library but the two that hold native code.
 import { build } from 'esbuild';
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { dependencies } from '../package.json';
-import { builtCommand, repository } from './paths';
+import { repository } from './paths';
 
 const { outputFiles } = await build({
-  entryPoints: [join(repository, 'server/src/cli/main.ts')],
+  absWorkingDir: join(repository, 'server'),
+  entryPoints: { 'db/sqlite-thread': 'src/db/sqlite-thread.ts', 'cli/workplace': 'src/cli/main.ts' },
+  outdir: 'dist',
   bundle: true,
   write: false,
   platform: 'node',
@@ -23,8 +25,10 @@ const { outputFiles } = await build({
   },
 });
 
-// Swapped in whole, since another command may be starting from it.
-const partial = `${builtCommand}.${process.pid}`;
-mkdirSync(dirname(builtCommand), { recursive: true });
-writeFileSync(partial, outputFiles[0]?.contents ?? '', { mode: 0o755 });
-renameSync(partial, builtCommand);
+for (const { path, contents } of outputFiles) {
+  // Swapped in whole, since another command may be starting from it.
+  const partial = `${path}.${process.pid}`;
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(partial, contents, { mode: 0o755 });
+  renameSync(partial, path);
+}

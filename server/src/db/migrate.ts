@@ -6,6 +6,7 @@ import * as notices from './migrations/004-notices';
 import * as modules from './migrations/005-modules';
 import * as passkeys from './migrations/006-passkeys';
 import * as coveringIndexes from './migrations/007-covering-indexes';
+import * as assessmentTurns from './migrations/008-assessment-turns';
 
 /** A released migration is never edited; a change to the schema is a new entry. */
 const migrations: [string, Migration][] = [
@@ -16,6 +17,7 @@ const migrations: [string, Migration][] = [
   ['005-modules', modules],
   ['006-passkeys', passkeys],
   ['007-covering-indexes', coveringIndexes],
+  ['008-assessment-turns', assessmentTurns],
 ];
 
 /** A schema's version is the number of migrations that made it. */

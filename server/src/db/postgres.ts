@@ -3,8 +3,10 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
+import { optimistically } from './optimistic';
 import { CHANNEL, transact } from './postgres-transaction';
 import { readerOn, rethrow } from './postgres-wire';
+import { commitThrough } from './shared-commits';
 import { dbOver, type Store, type TableRows } from './store';
 
 async function* snapshot(pool: pg.Pool, tables: TableRows['table'][]): AsyncGenerator<TableRows> {
@@ -68,10 +70,12 @@ export async function openPostgres(connectionString: string, version: number): P
   const wakeUps = new EventEmitter().setMaxListeners(0);
   const listener = listen(config, wakeUps);
   await listener.ready;
-  const read = readerOn(pool);
+  const read = dbOver(readerOn(pool));
+  const write: Store['write'] = (work) => transact(pool, work);
   return {
-    read: dbOver(read),
-    write: (work) => transact(pool, read, work),
+    read,
+    write,
+    writeOptimistically: optimistically(read, write, commitThrough(write)),
     snapshot: (tables) => snapshot(pool, tables),
     wakeUps,
     async close() {

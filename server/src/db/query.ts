@@ -25,6 +25,8 @@ export interface Statement<Row> {
   name?: string;
   /** Its rows are fetched as one JSON text, which is far quicker than cell by cell. So it cannot select bytes. */
   asJson?: boolean;
+  /** Set on a plain insert with no bytes in it, so that several into one table can be sent as one JSON text. */
+  inserts?: { table: keyof Tables; row: object };
   /** Never set; it carries the type of a row. */
   row?: Row;
 }
@@ -71,7 +73,8 @@ export function insertRow<Table extends keyof Tables>(table: Table, row: Tables[
     );
     inserts.set(table, insert);
   }
-  return insert(row as never);
+  const { sql, name, parameters } = insert(row as never);
+  return { sql, name, parameters, inserts: parameters.some(Buffer.isBuffer) ? undefined : { table, row } };
 }
 
 /** The same insert, changing nothing where it would clash with a unique index. */

@@ -102,6 +102,8 @@ export interface Tables {
     id: string;
     userId: string;
     date: string;
+    /** Order of arrival within the person's day, from 1. Null where the result is older than this column. */
+    turn: number | null;
     /** One digit a question. */
     answers: string;
     score: number;

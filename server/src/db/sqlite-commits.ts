@@ -1,12 +1,12 @@
-import Database from 'better-sqlite3';
+import type Database from 'better-sqlite3';
 import type { EventEmitter } from 'node:events';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import type { LimitFunction } from 'p-limit';
 import { toStatement } from './query';
+import { isBusy, LONGEST_WAIT } from './sqlite-connection';
 import { runnerOn } from './sqlite-statements';
 import { dbOver, StoreUnavailable, type Store, type Transaction } from './store';
 
-/** For a command in another process, such as an import, to finish its write. */
-export const LONGEST_WAIT = 60_000;
 const LARGE_GROUP = 64;
 
 interface Job {
@@ -21,7 +21,7 @@ async function beginWriting(connection: Database.Database): Promise<void> {
     try {
       return void connection.exec('begin immediate');
     } catch (error) {
-      if (!(error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+      if (!isBusy(error as NodeJS.ErrnoException)) throw error;
     }
   }
   throw new StoreUnavailable('Another program is holding the database');
@@ -31,7 +31,11 @@ async function beginWriting(connection: Database.Database): Promise<void> {
  * Writes that arrive together share one commit, and so one fsync. Each runs alone in its
  * own savepoint, and none is answered until the commit is on disk.
  */
-export function groupCommit(connection: Database.Database, wakeUps: EventEmitter): Store['write'] {
+export function groupCommit(
+  connection: Database.Database,
+  wakeUps: EventEmitter,
+  inTurn: LimitFunction,
+): Store['write'] {
   const execute = runnerOn(connection);
   const { all, first, run } = dbOver(async (statement) => execute(statement));
   const defer: Transaction['defer'] = (write) => void execute(toStatement(write));
@@ -68,14 +72,12 @@ export function groupCommit(connection: Database.Database, wakeUps: EventEmitter
   }
 
   /** A commit has a fixed cost, so it holds back for as long as each turn brings more. No timer: a lone write goes at once. */
-  async function gather(): Promise<Job[]> {
+  async function gather(): Promise<void> {
     for (let seen = 0; waiting.length > seen && waiting.length < LARGE_GROUP; await nextTurn())
       seen = waiting.length;
-    return waiting.splice(0);
   }
 
-  async function commitWaiting(): Promise<void> {
-    const jobs = await gather();
+  async function commit(jobs: Job[]): Promise<void> {
     try {
       await beginWriting(connection);
       const answers: (() => void)[] = [];
@@ -86,6 +88,11 @@ export function groupCommit(connection: Database.Database, wakeUps: EventEmitter
       if (connection.inTransaction) connection.exec('rollback');
       for (const job of jobs) job.reject(error);
     }
+  }
+
+  async function commitWaiting(): Promise<void> {
+    await gather();
+    await inTurn(() => commit(waiting.splice(0)));
     busy = waiting.length > 0;
     if (busy) setImmediate(commitWaiting);
   }

@@ -3,9 +3,14 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import pLimit from 'p-limit';
 import { rowsAtOnce } from './bulk';
 import { migrate } from './migrate';
-import { groupCommit, LONGEST_WAIT } from './sqlite-commits';
+import { optimistically } from './optimistic';
+import { commitThrough, type Changes } from './shared-commits';
+import { groupCommit } from './sqlite-commits';
+import { Committer } from './sqlite-committer';
+import { openForWriting } from './sqlite-connection';
 import { groupReads } from './sqlite-statements';
 import { dbOver, type Store, type TableRows } from './store';
 
@@ -39,16 +44,7 @@ function makePrivate(file: string): void {
 
 export async function openSqlite(file: string, version: number): Promise<Store> {
   if (file !== IN_MEMORY) makePrivate(file);
-  const writer = new Database(file, { timeout: LONGEST_WAIT });
-  writer.pragma('journal_mode = WAL');
-  writer.pragma('synchronous = FULL');
-  // A page that many commits touch is then copied into the file once.
-  writer.pragma('wal_autocheckpoint = 2000');
-  writer.pragma('foreign_keys = ON');
-  // An erased person must not linger in the file's free pages.
-  writer.pragma('secure_delete = ON');
-  // Savepoint journals are never needed after a crash.
-  writer.pragma('temp_store = MEMORY');
+  const writer = openForWriting(file);
   try {
     // One transaction is both the lock and what keeps a crash from leaving half a schema.
     writer.exec('begin immediate');
@@ -64,14 +60,28 @@ export async function openSqlite(file: string, version: number): Promise<Store> 
 
   const reader = file === IN_MEMORY ? writer : new Database(file, { readonly: true });
   const wakeUps = new EventEmitter().setMaxListeners(0);
-  const write = groupCommit(writer, wakeUps);
+  // The two writers take turns here, since SQLite's own lock has no queue.
+  const inTurn = pLimit(1);
+  const read = dbOver(groupReads(writer, reader));
+  const write = groupCommit(writer, wakeUps, inTurn);
+  const committer = new Committer(file);
+  async function commitOnThread({ writes, topics }: Changes): Promise<void> {
+    await inTurn(() => committer.commit(writes));
+    for (const topic of topics) wakeUps.emit(topic);
+  }
   return {
-    read: dbOver(groupReads(writer, reader)),
+    read,
     write,
+    writeOptimistically: optimistically(
+      read,
+      write,
+      file === IN_MEMORY ? commitThrough(write) : commitOnThread,
+    ),
     snapshot: (tables) => snapshot(file, tables),
     wakeUps,
     async close() {
       await write(async () => {});
+      await inTurn(() => committer.close());
       reader.close();
       writer.close();
     },

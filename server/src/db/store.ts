@@ -10,7 +10,7 @@ export interface Db {
 }
 
 export interface Transaction extends Db {
-  /** A write that is not waited for. Those in a row may run as one statement, so they must not touch the same row. */
+  /** A write that is not waited for. Those in a row may run in any order, so they must not touch the same row. */
   defer(write: Runnable<unknown>): void;
   /** Later statements wait until no other transaction holds `name`, on any server. Held until the end. */
   lock(name: string): void;
@@ -28,6 +28,8 @@ export interface Store {
   read: Db;
   /** Resolves once the work is on disk; undoes all of it if it throws. Other writes may wait for it, so await nothing slow inside. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** The same, but quicker in a crowd. Its locks may be left out, so a unique index must catch each of its races. */
+  writeOptimistically: Store['write'];
   /** Every row of these tables as they stood at one instant, a batch at a time. */
   snapshot(tables: (keyof Tables)[]): AsyncIterable<TableRows>;
   wakeUps: EventEmitter;

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { emptyDatabase, everyRow } from '../../test/database';
-import { openSite } from '../../test/site';
+import { atOnce, openSite } from '../../test/site';
 import { loadCopy } from '../modules/backup/copy';
 import { deleteExpired } from '../modules/site/expiry';
 import type { TableRows } from './store';
@@ -89,4 +89,7 @@ test('a site from the four-migration schema opens whole, with its sign-ins and i
   expect((await ana.post('/scan', { employeeNo: '007', checkpoint: 'Main gate' })).body.result).toBe(
     'allowed',
   );
+
+  const more = await atOnce(5, () => ana.post('/fatigue', { answers: [0, 0, 0, 0, 0] }));
+  expect(more.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409, 409]);
 });

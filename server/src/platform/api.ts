@@ -204,6 +204,7 @@ export class Api {
     return answerOnce(this.services.store, request.caller, {
       target: `${request.method} ${request.url}`,
       key: idempotencyKeyOf(request),
+      optimistic: spec.optimistic,
       async work(call) {
         const value = await work(call);
         const about = spec.about?.(value) ?? (value as { userId?: string | null }).userId ?? null;

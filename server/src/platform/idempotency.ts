@@ -3,7 +3,7 @@ import { isDuplicate, type Store } from '../db/store';
 import type { Caller, WriteCall } from './call';
 import { Refusal } from './errors';
 
-const TRIES = 3;
+const TRIES = 10;
 
 const earlierAnswer = prepared((args: { userId: string; key: string }) =>
   query
@@ -17,6 +17,7 @@ interface Write {
   /** The method and URL. */
   target: string;
   key: string | null;
+  optimistic?: boolean;
   work(call: WriteCall): Promise<{ answer: string; about: string | null }>;
 }
 
@@ -27,13 +28,14 @@ interface Write {
 export async function answerOnce(
   store: Store,
   caller: Caller,
-  { target, key, work }: Write,
+  { target, key, optimistic, work }: Write,
 ): Promise<string> {
   const { user, sessionId, settings, now, today } = caller;
   const userId = user.id;
   for (let tries = 1; ; tries++) {
+    const write = optimistic && tries === 1 ? store.writeOptimistically : store.write;
     try {
-      return await store.write(async (db) => {
+      return await write(async (db) => {
         const { answer, about } = await work({
           user,
           sessionId,

@@ -20,6 +20,8 @@ export interface Spec<Body, Query, Answer> {
   /** Also a filter: a field that it does not name is never sent. */
   answer: z.ZodType<Answer>;
   status?: number;
+  /** A unique index catches every race of this write, so its first try may go without locks. */
+  optimistic?: boolean;
   /** Whom a write's answer is about, where it has no `userId` to say so. */
   about?(answer: Answer): string;
 }

@@ -62,6 +62,14 @@ test('Cleared racing Referred ends Referred', async () => {
   }
 });
 
+test('40 declarations by one person at once are all kept, each as a revision of its own', async () => {
+  const site = await openSite();
+  const worker = await site.person();
+  const replies = await atOnce(40, () => worker.post('/declarations', declaration()));
+  expect(replies.map(({ status }) => status)).toEqual(Array(40).fill(200));
+  expect(new Set((await site.rows('declarations')).map(({ revision }) => revision)).size).toBe(40);
+});
+
 test.each([
   ['still 6 January there', '2027-01-06T23:00:00Z', '2027-01-07T00:30:00Z', null],
   ['23:55 to 00:05', '2027-01-07T02:55:00Z', '2027-01-07T03:05:00Z', 'no_declaration_today'],

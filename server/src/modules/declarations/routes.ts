@@ -16,7 +16,12 @@ export function declarationRoutes(api: Api): void {
     'POST',
     '/declarations',
     'employee',
-    { summary: 'File a pre-access declaration', body: declarationInput, answer: declarationSchema },
+    {
+      summary: 'File a pre-access declaration',
+      body: declarationInput,
+      answer: declarationSchema,
+      optimistic: true,
+    },
     (call, { body }) =>
       fileDeclaration(call, {
         ...fromAnswerList(body.answers),

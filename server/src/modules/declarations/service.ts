@@ -73,8 +73,8 @@ export async function fileDeclaration(call: WriteCall, filing: NewFiling): Promi
     completedAt,
     filingKey,
   };
-  db.defer(insertRow('declarations', row));
   if (row.outcome === 'referred')
     await openFollowUp(call, { ...row, kind: 'declaration_referred', score: null });
+  db.defer(insertRow('declarations', row));
   return toDeclaration(row, [...earlier, row]);
 }

@@ -19,15 +19,15 @@ export async function erasePerson(db: Transaction, site: Site, userId: string): 
   await db.run(query.updateTable('accessEvents').set({ nonce: null }).where('userId', '=', userId));
   await db.run(query.updateTable('deletionRequests').set({ reason: null }).where('userId', '=', userId));
 
-  // Replies kept for other callers: those about this person, and follow-ups that name them as the admin.
+  // Replies kept for other callers: follow-ups that name this person as the admin, and those about them.
   const handled = query
     .selectFrom('followUps')
     .select('userId')
     .where((eb) => eb.or([eb('acknowledgedBy', '=', userId), eb('closedBy', '=', userId)]));
   const kept = query.deleteFrom('idempotencyKeys');
-  await db.run(kept.where('aboutUserId', '=', userId));
   await db.run(kept.where('aboutUserId', 'in', handled).where('target', 'like', '% /admin/follow-ups/%'));
-
   await db.run(deleteRow('users', userId));
+  // Last, when a scan of them that was under way has either committed or no longer can.
+  await db.run(kept.where('aboutUserId', '=', userId));
   if (isAdmin) await keepAnAdmin(db);
 }

@@ -20,7 +20,9 @@ export const latestResults = prepared((args: { userId: string }) =>
       join.onRef('followUps.id', '=', 'results.id').on('results.level', '=', sql.lit('high')),
     )
     .leftJoin('users', 'users.id', 'followUps.acknowledgedBy')
-    .selectAll('results')
+    // Only what the index of histories holds.
+    .select(['results.id', 'results.userId', 'date', 'answers', 'results.score', 'level', 'filingKey'])
+    .select(['fatigueModerateMin', 'fatigueHighMin', 'results.completedAt'])
     .select(['followUps.adminsTold', 'followUps.acknowledgedAt', 'users.fullName as seenBy'])
     .where('results.userId', '=', args.userId)
     .orderBy('results.completedAt', 'desc')

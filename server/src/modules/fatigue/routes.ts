@@ -12,7 +12,12 @@ export function fatigueRoutes(api: Api): void {
     'POST',
     '/fatigue',
     'employee',
-    { summary: 'Submit a fatigue assessment', body: fatigueInput, answer: fatigueResultSchema },
+    {
+      summary: 'Submit a fatigue assessment',
+      body: fatigueInput,
+      answer: fatigueResultSchema,
+      optimistic: true,
+    },
     (call, { body }) => submitAssessment(call, body.answers, completedAt(call.now, body.waitedSeconds)),
   );
 

@@ -16,7 +16,7 @@ type Row = Tables['fatigueResults'];
 // A tally's row is locked until its commit, so a whole shift with one score must not share one row.
 const TALLY_SHARDS = 8;
 
-function toResult(row: Row, notice: FatigueResult['notice']): FatigueResult {
+function toResult(row: Omit<Row, 'turn'>, notice: FatigueResult['notice']): FatigueResult {
   const { id, userId, date, score, level, fatigueModerateMin, fatigueHighMin, filingKey } = row;
   const answers = row.answers.split('').map(Number);
   return {
@@ -53,6 +53,7 @@ export async function submitAssessment(
     id: newId(),
     userId,
     date,
+    turn: count + 1,
     answers: answers.join(''),
     score,
     level,
@@ -61,8 +62,8 @@ export async function submitAssessment(
     completedAt,
     filingKey: call.idempotencyKey,
   };
-  db.defer(insertRow('fatigueResults', row));
   const adminsTold = level === 'high' ? await openFollowUp(call, { ...row, kind: 'fatigue_high' }) : null;
+  db.defer(insertRow('fatigueResults', row));
   db.defer(addToTally({ date, score, level, shard: randomInt(TALLY_SHARDS) }));
   return toResult(row, adminsTold === null ? null : { adminsTold, seenAt: null, seenBy: null });
 }

@@ -35,6 +35,7 @@ export function gateRoutes(api: Api): void {
       summary: 'Decide and record a scan; 200 for either verdict',
       body: scanInput,
       answer: accessEventSchema,
+      optimistic: true,
     },
     (call, { body }) => scan(api.services.site, call, body),
   );

@@ -64,20 +64,20 @@ export async function awaitFeed(
   wakeUps: EventEmitter,
   waiting: Set<() => void>,
 ): Promise<NoticeFeed> {
-  let wake = (): void => {};
-  const woken = new Promise<void>((resolve) => (wake = resolve));
-  const [topic, timer] = [inboxTopic(call.user.id), setTimeout(wake, LONGEST_WAIT)];
-  waiting.add(wake);
+  let finish = (_changed: boolean): void => {};
+  const changed = new Promise<boolean>((resolve) => (finish = resolve));
+  const [wake, giveUp] = [(): void => finish(true), (): void => finish(false)];
+  const [topic, timer] = [inboxTopic(call.user.id), setTimeout(giveUp, LONGEST_WAIT)];
+  waiting.add(giveUp);
   // Listen before reading, or a notice that lands in between would be missed.
   wakeUps.on(topic, wake);
   try {
     const feed = await readFeed(call);
-    if (feed.version !== seen) return feed;
-    await woken;
-    return await readFeed(call);
+    // A wait that ends with no news reads nothing: the app asks again at once, and a stopping server may have closed its database.
+    return feed.version === seen && (await changed) ? await readFeed(call) : feed;
   } finally {
     clearTimeout(timer);
-    waiting.delete(wake);
+    waiting.delete(giveUp);
     wakeUps.off(topic, wake);
   }
 }

@@ -7,6 +7,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { Stopwatch } from '../bench/client';
 import { untilReady } from '../bench/site';
 import { repository } from './paths';
 
@@ -41,16 +42,21 @@ async function check(folder: string, command: string): Promise<void> {
     ];
     assert(files.length > 5);
     for (const [, file] of files) assert.equal((await fetch(`${url}/app/${file}`)).status, 200, file);
-    const body = JSON.stringify({
-      email: 'amira@example.com',
-      code: run(folder, command, 'sign-in-code', 'amira@example.com'),
-    });
-    const reply = await fetch(`${url}/auth/code/verify`, {
+    const watch = new Stopwatch(url);
+    const { token } = await watch.time<{ token: string }>('sign in', {
       method: 'POST',
-      body,
-      headers: { 'content-type': 'application/json' },
+      path: '/auth/code/verify',
+      body: { email: 'amira@example.com', code: run(folder, command, 'sign-in-code', 'amira@example.com') },
+      headers: {},
     });
-    assert.equal(reply.status, 200);
+    // This write needs the commit thread, which is a file of its own in the package.
+    const { level } = await watch.time<{ level: string }>('assess', {
+      method: 'POST',
+      path: '/fatigue',
+      body: { answers: [3, 3, 3, 3, 2] },
+      headers: { authorization: `Bearer ${token}` },
+    });
+    assert.equal(level, 'high');
   } finally {
     server.kill();
     await once(server, 'exit');

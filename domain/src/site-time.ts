@@ -38,7 +38,7 @@ function offsetAt(at: number, timeZone: string): number {
 
 export function isTimeZone(name: string): boolean {
   try {
-    wallClockFormat(name);
+    if (!zones.has(name)) wallClockFormat(name);
     return true;
   } catch {
     return false;

@@ -15,8 +15,6 @@ export function openForWriting(file: string): Database.Database {
   connection.pragma('secure_delete = ON');
   // Savepoint journals are never needed after a crash.
   connection.pragma('temp_store = MEMORY');
-  // In KB. A commit by another connection empties it anyway.
-  connection.pragma('cache_size = -8000');
   return connection;
 }
 

@@ -7,6 +7,8 @@ import { runnerOn } from './sqlite-statements';
 export type ThreadFailure = Pick<NodeJS.ErrnoException, 'code' | 'message'>;
 
 const connection = openForWriting(workerData as string);
+// In KB. The ends of the indexes fit, and no cache would hold the rest.
+connection.pragma('cache_size = -4000');
 const execute = runnerOn(connection);
 const commit = connection.transaction((writes: Statement<unknown>[]) => writes.forEach(execute));
 

@@ -13,8 +13,12 @@ import type { OfflineBatch } from '@workplace/domain/offline-batch';
 import { openSeal, type CarriedDeclaration } from '@workplace/domain/sealed-code';
 import { HOUR, iso } from '@workplace/domain/site-time';
 import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Caller } from '../../platform/call';
 import type { Site } from '../site/service';
+
+// A whole shift tops up just as it reaches the gate, so scans are served in between.
+const SIGNED_IN_A_TURN = 120;
 
 type Bearer = Pick<Caller, 'sessionId' | 'now'>;
 
@@ -37,15 +41,17 @@ export function issueToken(site: Site, caller: Bearer, wanted = caller.now): Cre
   };
 }
 
-export function issueOfflineBatch(site: Site, caller: Caller): OfflineBatch {
+export async function issueOfflineBatch(site: Site, caller: Caller): Promise<OfflineBatch> {
   const { session, salt, startsAt } = newClaim(caller, caller.now);
   const slots = (caller.settings.credentialOfflineHours * HOUR) / TOKEN_LIFE;
   const signatures = Buffer.alloc(slots * SIGNATURE_BYTES);
-  for (let slot = 0; slot < slots; slot++)
+  for (let slot = 0; slot < slots; slot++) {
+    if (slot % SIGNED_IN_A_TURN === 0) await nextTurn();
     signatures.set(
       signatureOf(site, { session, salt, startsAt: startsAt + slot * TOKEN_LIFE }),
       slot * SIGNATURE_BYTES,
     );
+  }
   const text = (bytes: Uint8Array): string => Buffer.from(bytes).toString('base64url');
   return {
     startsAt: iso(startsAt),

@@ -1,6 +1,6 @@
 import type { User, UserInput } from '@workplace/domain/person';
 import { sql } from 'kysely';
-import { insertRow, prepared, query, rowById, updateRow } from '../../db/query';
+import { insertRow, prepared, query, updateRow } from '../../db/query';
 import type { Db, Transaction } from '../../db/store';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
@@ -16,8 +16,12 @@ export function lockPeople(db: Transaction): void {
   db.lock('people');
 }
 
+const userById = prepared(({ id }: { id: string }) =>
+  query.selectFrom('users').selectAll().where('id', '=', id),
+);
+
 export async function readUser(db: Db, id: string): Promise<User> {
-  return toUser(found(await db.first(rowById('users', id))));
+  return toUser(found(await db.first(userById({ id }))));
 }
 
 // A literal, so that the kept plan can count on admins being few.

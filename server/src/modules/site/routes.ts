@@ -1,8 +1,10 @@
 import { settingsFields, settingsInput } from '@workplace/domain/settings';
 import { z } from 'zod';
-import { query } from '../../db/query';
+import { prepared, query } from '../../db/query';
 import { checked, type Api } from '../../platform/api';
 import { changeSettings } from './service';
+
+const siteRow = prepared(() => query.selectFrom('site').select('id'));
 
 export function siteRoutes(api: Api, demo: boolean): void {
   const health = {
@@ -10,7 +12,7 @@ export function siteRoutes(api: Api, demo: boolean): void {
     answer: z.object({ ready: z.boolean(), demo: z.boolean() }),
   };
   api.open('GET', '/health', health, async () => {
-    await api.services.store.read.first(query.selectFrom('site').select('id'));
+    await api.services.store.read.first(siteRow({}));
     return { ready: true, demo };
   });
 

@@ -25,6 +25,8 @@ test('check 6: 3, 3, 3, 3, 2 is High, an admin’s open app is told, and the wor
   await tap(admin.page, 'Close follow-up');
   await expect(shown(admin.page, 'Say what was done before closing this')).toBeVisible();
   await admin.page.getByLabel('Action taken').fill('Driven home');
+  await tap(admin.page, 'Back');
+  await tap(admin.page, 'Keep editing');
   await tap(admin.page, 'Close follow-up');
   await expect(shown(admin.page, 'Closed by Amira Haddad')).toBeVisible();
   await tap(admin.page, 'Back');
@@ -55,6 +57,13 @@ test('answers outlast leaving and a reload, and the limit is told before the for
   await expect(button(page, 'Start assessment')).toBeHidden();
   await tap(page, 'Back');
   await expect(shown(page, 'Today: Moderate')).toBeVisible();
+});
+
+test('a result of last year shows its year', async ({ site }) => {
+  const { page, post } = await site.signedIn();
+  for (const daysAgo of [6, 5]) await post('/fatigue', { ...assessment(1), waitedSeconds: daysAgo * 86_400 });
+  await tap(page, 'Activity');
+  await expect(shown(page, /, 09:0\d$/)).toHaveText([/^Fri 1 Jan,/, /^31 Dec 2026,/]);
 });
 
 test('a history that cannot be read is not shown as an empty one', async ({ site }) => {

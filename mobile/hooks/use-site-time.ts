@@ -1,6 +1,6 @@
 import { SECOND, siteDate, siteTime } from '@workplace/domain/site-time';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { formatDay } from '@/utils/dates';
+import { formatDate, formatDay } from '@/utils/dates';
 import { useAccount, useSettings } from './auth/use-account';
 
 /** Something worked out from the server's clock. The component renders again only when that changes. */
@@ -30,6 +30,7 @@ type Instant = string | number;
 export interface SiteFormat {
   /** YYYY-MM-DD */
   date(at: Instant): string;
+  /** With its year, unless that is this one. */
   day(at: Instant): string;
   time(at: Instant): string;
   dayAndTime(at: Instant): string;
@@ -37,11 +38,13 @@ export interface SiteFormat {
 
 /** Shows instants as the site's clocks do, whatever the phone's zone. */
 export function useSiteFormat(): SiteFormat {
+  const { clock } = useAccount();
   const { timeZone } = useSettings();
   return useMemo(() => {
     const date = (at: Instant): string => siteDate(new Date(at).getTime(), timeZone);
     const time = (at: Instant): string => siteTime(new Date(at).getTime(), timeZone);
-    const day = (at: Instant): string => formatDay(date(at));
+    const year = (at: Instant): string => date(at).slice(0, 4);
+    const day = (at: Instant): string => (year(at) === year(clock.now()) ? formatDay : formatDate)(date(at));
     return { date, day, time, dayAndTime: (at) => `${day(at)}, ${time(at)}` };
-  }, [timeZone]);
+  }, [clock, timeZone]);
 }

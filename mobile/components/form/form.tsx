@@ -1,15 +1,14 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { parseOptions, problemOf } from '@workplace/domain/problems';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, get, set, useForm, type FieldValues, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { z } from 'zod';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Callout, FailureCallout } from '@/components/ui/callout';
 import type { Failure, Reply } from '@/services/http';
 import { failureText } from '@/utils/failure-text';
+import { LeaveGuard } from './leave-guard';
 
 /** Checks by the server's own schema, and words each problem through i18next. */
 function resolverFor(schema: z.ZodType): Resolver {
@@ -22,20 +21,6 @@ function resolverFor(schema: z.ZodType): Resolver {
     }
     return { values: {}, errors };
   };
-}
-
-function LeaveGuard({ active }: { active: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(active, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-  return (
-    <BottomSheet title={t('form.discard')} onClose={() => setLeaving(undefined)}>
-      <Button label={t('form.keepEditing')} onPress={() => setLeaving(undefined)} />
-      <Button kind="secondary" label={t('form.leave')} onPress={() => navigation.dispatch(leaving)} />
-    </BottomSheet>
-  );
 }
 
 interface Props<Values, Data> {

@@ -1,6 +1,7 @@
 import { ACTION_LIMIT, type FollowUp, type FollowUpChange } from '@workplace/domain/follow-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeaveGuard } from '@/components/form/leave-guard';
 import { PersonCard } from '@/components/person-card';
 import { Button } from '@/components/ui/button';
 import { Callout, FailureCallout } from '@/components/ui/callout';
@@ -48,7 +49,8 @@ function Review({ item }: { item: FollowUp }): ReactElement {
   const [typed, setTyped] = useState<string>();
   const change = (data: FollowUpChange): unknown =>
     run({ method: 'PATCH', url: `/admin/follow-ups/${item.id}`, data });
-  const saved = typed !== undefined && typed.trim() === item.action && item.action !== '';
+  const unsaved = typed !== undefined && typed.trim() !== item.action;
+  const saved = typed !== undefined && !unsaved && item.action !== '';
   return (
     <>
       <PersonCard person={item.person}>
@@ -103,6 +105,7 @@ function Review({ item }: { item: FollowUp }): ReactElement {
               onPress={() => change({ status: 'closed', action: typed })}
             />
           </SideBySide>
+          <LeaveGuard active={unsaved} />
         </Card>
       )}
       {item.status === 'closed' && (

@@ -121,3 +121,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
+// RTK Query keeps a 500 ms timer after the last screen unmounts.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 600)));

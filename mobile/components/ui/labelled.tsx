@@ -48,6 +48,7 @@ export function Labelled({
   );
 }
 
+/** A browser scrolls a field at fault into view, and the margin brings its label along. */
 export function inputFrame(error: string | undefined): string {
-  return `rounded-input border bg-white px-3 ${error ? 'border-bad' : 'border-muted'}`;
+  return `rounded-input border bg-white px-3 web:scroll-my-12 ${error ? 'border-bad' : 'border-muted'}`;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PagedRead } from '@/hooks/api/use-read';
 import { Button } from './button';
+import { Caption } from './card';
 import { ListRow, type RowProps } from './list-row';
 import { Placeholder, ReadState, type PlaceholderProps } from './read-state';
 import { Frame, usePullToRefresh, type FrameProps } from './screen';
@@ -13,6 +14,8 @@ interface Props<Item> extends FrameProps {
   read: PagedRead<Item>;
   row(item: Item): RowProps;
   empty: PlaceholderProps;
+  /** Names the rows, on a screen whose title names something else. */
+  caption?: string;
   /** Filters and the like, above the rows. */
   children?: ReactNode;
 }
@@ -32,6 +35,7 @@ function CountPill({ count, more }: { count: number; more: boolean }): ReactElem
 export function ListScreen<Item extends { id: string }>({
   row,
   empty,
+  caption,
   children,
   actions,
   ...frame
@@ -40,7 +44,9 @@ export function ListScreen<Item extends { id: string }>({
   const { read } = frame;
   const { data, loadMore } = read;
   const count =
-    data?.length && !read.offline ? <CountPill count={data.length} more={loadMore !== undefined} /> : null;
+    data?.length && !read.offline && !caption ? (
+      <CountPill count={data.length} more={loadMore !== undefined} />
+    ) : null;
   return (
     <Frame
       {...frame}
@@ -69,6 +75,7 @@ export function ListScreen<Item extends { id: string }>({
           ListHeaderComponent={
             <View className={`gap-3 px-gutter pt-gutter column ${children ? 'pb-3' : ''}`}>
               {children}
+              {caption !== undefined && <Caption>{caption}</Caption>}
               <ReadState read={read} />
               {data?.length === 0 && <Placeholder {...empty} />}
             </View>

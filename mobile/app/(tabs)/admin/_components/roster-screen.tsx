@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/confirm-button';
 import { Button } from '@/components/ui/button';
 import { Callout, FailureCallout } from '@/components/ui/callout';
-import { Caption, Card } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { FactRows, type Fact } from '@/components/ui/facts';
 import { ListScreen } from '@/components/ui/list-screen';
 import { SideBySide } from '@/components/ui/side-by-side';
@@ -50,6 +50,7 @@ export function RosterScreen<Item extends Offer>({ kind, describe }: Props<Item>
   return (
     <ListScreen
       title={t(`seats.kinds.${kind}`)}
+      caption={t(`catalogue.${kind}.people`)}
       read={usePages<RosterEntry>(`${url}/bookings`)}
       empty={{ icon: 'people-outline', title: t('catalogue.nobodyBooked') }}
       row={(entry) => ({
@@ -78,7 +79,6 @@ export function RosterScreen<Item extends Offer>({ kind, describe }: Props<Item>
           />
         </SideBySide>
       )}
-      <Caption>{t(`catalogue.${kind}.people`)}</Caption>
     </ListScreen>
   );
 }

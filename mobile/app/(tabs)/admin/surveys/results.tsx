@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FailureCallout } from '@/components/ui/callout';
-import { Caption, Card } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { FactRows, type Fact } from '@/components/ui/facts';
 import { ListScreen } from '@/components/ui/list-screen';
 import { SideBySide } from '@/components/ui/side-by-side';
@@ -97,12 +97,12 @@ export default function SurveyResultsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('surveys.one')}
+      caption={t('catalogue.survey.texts')}
       read={usePages<WrittenAnswer>(`${url}/texts`)}
       row={({ question, text }) => ({ icon: 'chatbubble-outline', title: text, lines: [question] })}
       empty={{ icon: 'chatbubble-outline', title: t('catalogue.survey.noTexts') }}
     >
       {survey && <Summary survey={survey} />}
-      <Caption>{t('catalogue.survey.texts')}</Caption>
     </ListScreen>
   );
 }

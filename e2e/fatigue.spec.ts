@@ -59,6 +59,14 @@ test('answers outlast leaving and a reload, and the limit is told before the for
   await expect(shown(page, 'Today: Moderate')).toBeVisible();
 });
 
+test('on a short screen each question starts in view, wherever the last answer was', async ({ site }) => {
+  const { page } = await site.signedIn({}, await site.device({ viewport: { width: 320, height: 400 } }));
+  await tap(page, /^Fatigue/);
+  await tap(page, 'Start assessment');
+  await answerFatigue(page, [4]);
+  await expect(heading(page, /^By the time you next get to bed/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a result of last year shows its year', async ({ site }) => {
   const { page, post } = await site.signedIn();
   for (const daysAgo of [6, 5]) await post('/fatigue', { ...assessment(1), waitedSeconds: daysAgo * 86_400 });

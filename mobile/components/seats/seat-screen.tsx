@@ -1,6 +1,7 @@
 import type { Booking, Offer, OfferKind } from '@workplace/domain/booking';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Callout, FailureCallout } from '@/components/ui/callout';
 import { Card } from '@/components/ui/card';
@@ -48,10 +49,11 @@ interface SeatProps extends Description {
   kind: OfferKind;
   offer: Offer;
   offline: boolean;
+  onBooked(): void;
 }
 
 /** Book and Cancel always ask the server, which alone knows the seats and the time, and explains a refusal. */
-function Seat({ kind, offer, offline, title, facts, stops }: SeatProps): ReactElement {
+function Seat({ kind, offer, offline, onBooked, title, facts, stops }: SeatProps): ReactElement {
   const { t } = useTranslation();
   const { run, busy, failure } = useLiveWrite<Booking>();
   const [stop, setStop] = useState(stops?.length === 1 ? stops[0] : undefined);
@@ -62,6 +64,7 @@ function Seat({ kind, offer, offline, title, facts, stops }: SeatProps): ReactEl
   async function change(method: 'POST' | 'DELETE'): Promise<void> {
     const reply = await run({ method, url: `/${kind}s/${offer.id}/book`, data: { stop } });
     if (reply) setResult(reply.data);
+    if (reply?.data?.status === 'booked') onBooked();
   }
 
   if (result?.status === 'booked' && offer.status === 'scheduled') return <Confirmation booking={result} />;
@@ -127,11 +130,19 @@ export function SeatScreen<Item extends Offer>({
 }): ReactElement {
   const { t } = useTranslation();
   const read = useListedRecord<Item>(`/${kind}s`, useRouteId());
+  const scroll = useRef<ScrollView>(null);
   return (
-    <Screen title={t(`seats.kinds.${kind}`)} read={read}>
+    <Screen title={t(`seats.kinds.${kind}`)} read={read} scrollRef={scroll}>
       <Loaded read={read}>
         {(offer) => (
-          <Seat key={offer.id} kind={kind} offer={offer} offline={read.offline} {...describe(offer)} />
+          <Seat
+            key={offer.id}
+            kind={kind}
+            offer={offer}
+            offline={read.offline}
+            onBooked={() => scroll.current?.scrollTo({ y: 0, animated: false })}
+            {...describe(offer)}
+          />
         )}
       </Loaded>
     </Screen>

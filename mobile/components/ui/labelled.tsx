@@ -24,7 +24,7 @@ export function Labelled({
         {label}
         {required && (
           <Text aria-hidden variant="strong" color="text-bad">
-            {' *'}
+            {'\u00a0*'}
           </Text>
         )}
       </Text>

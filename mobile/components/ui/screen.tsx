@@ -47,19 +47,21 @@ export function Frame({
               {!startsTab && (
                 <RoundButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? go.back} />
               )}
-              <View className="flex-1">
-                <Text role="heading" aria-level={1} variant="title" color="text-white" numberOfLines={2}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="detail" color="text-tint" numberOfLines={1}>
-                    {subtitle}
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5 gap-y-1">
+                <View className="max-w-full">
+                  <Text role="heading" aria-level={1} variant="title" color="text-white" numberOfLines={2}>
+                    {title}
                   </Text>
-                ) : null}
+                  {subtitle ? (
+                    <Text variant="detail" color="text-tint" numberOfLines={1}>
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </View>
+                {read?.offline && (
+                  <Pill tone="caution" icon="cloud-offline-outline" label={t('common.offline')} />
+                )}
               </View>
-              {read?.offline && (
-                <Pill tone="caution" icon="cloud-offline-outline" label={t('common.offline')} />
-              )}
               {actions}
               {startsTab && <Bell />}
             </View>

@@ -20,6 +20,9 @@ const variants = {
 /** The most that the text inside may grow by, for parts that do not scroll or that must leave room for a face or a code. */
 export const TextGrowth = createContext<number | undefined>(undefined);
 
+// Any larger, and a word such as "Declaration" is wider than a small phone.
+const HEADLINE_GROWTH = 1.5;
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   /** A `text-…` class. Apart from `className`, so that it replaces the default and does not compete with it. */
@@ -33,7 +36,7 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const [size, look] = variants[variant];
-  const growth = use(TextGrowth);
+  const growth = use(TextGrowth) ?? (size === 'result' || size === 'hero' ? HEADLINE_GROWTH : undefined);
   return (
     <NativeText
       className={`${look} ${color} ${className}`}

@@ -1,6 +1,7 @@
 import { fatigueQuestions } from '@workplace/domain/fatigue';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { answerFacts } from '@/components/fatigue/levels';
 import { Button } from '@/components/ui/button';
@@ -42,6 +43,9 @@ export default function FatigueFormScreen(): ReactElement {
   }, [next]);
   const step = Math.min(wanted, answers.length);
   const question = fatigueQuestions[step];
+  // Or someone who scrolled to an answer would see the next answers without their question.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
 
   function answer(value: number): void {
     const changed = Object.assign([...answers], { [step]: value });
@@ -71,6 +75,7 @@ export default function FatigueFormScreen(): ReactElement {
     <Screen
       title={t('fatigue.title')}
       subtitle={progress}
+      scrollRef={scroll}
       pinned={<ProgressBar onDark label={progress} value={step} of={fatigueQuestions.length} />}
     >
       {words ? (

@@ -46,10 +46,14 @@ export function VerdictFace({
 }): ReactElement {
   const { height } = useWindowDimensions();
   const person = event?.person;
+  const short = height < 700;
+  // Under a headline and its cause, a short screen has room for the name only beside the face.
+  const [layout, words] =
+    short && cause ? ['flex-row gap-3', 'text-left'] : ['items-center gap-2', 'text-center'];
   useEffect(() => AccessibilityInfo.announceForAccessibility(word), [word]);
   return (
     <View role="alert" className="items-center gap-2 p-gutter column">
-      <Icon name={icon} size={height < 700 ? 40 : height * 0.1} color={colors.white} />
+      <Icon name={icon} size={short ? 40 : height * 0.1} color={colors.white} />
       <Text
         role="heading"
         aria-level={1}
@@ -65,14 +69,16 @@ export function VerdictFace({
         </Text>
       ) : null}
       {person && (
-        <View className="w-full items-center gap-1 pt-2">
+        <View className={`w-full justify-center pt-2 ${layout}`}>
           <Avatar person={person} size={Math.min(220, Math.max(88, (height - 420) * 0.45))} />
-          <Text variant="result" color="text-white" className="max-w-full pt-1 text-center">
-            {person.fullName}
-          </Text>
-          <Text variant="lead" color="text-white" className="max-w-full text-center">
-            {t('common.numberAndCompany', { number: person.employeeNo, company: person.company })}
-          </Text>
+          <View className="max-w-full shrink gap-1">
+            <Text variant={short ? 'title' : 'result'} color="text-white" className={words}>
+              {person.fullName}
+            </Text>
+            <Text variant={short ? 'strong' : 'lead'} color="text-white" className={words}>
+              {t('common.numberAndCompany', { number: person.employeeNo, company: person.company })}
+            </Text>
+          </View>
         </View>
       )}
     </View>

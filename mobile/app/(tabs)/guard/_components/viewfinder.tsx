@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
 import { Locked } from '@/components/providers/locked';
 import { RoundButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Text, TextGrowth } from '@/components/ui/text';
 import { CameraBlocked } from './camera-blocked';
 
 const qrOnly: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -48,9 +48,11 @@ export function Viewfinder({
       )}
       <View className="aspect-square h-3/5 rounded-tile border-4 border-white" />
       <View className="rounded-full bg-ink px-4 py-1.5">
-        <Text aria-live="polite" variant="strong" color="text-white">
-          {t(checking ? 'gate.checking' : 'gate.aim')}
-        </Text>
+        <TextGrowth value={1.2}>
+          <Text aria-live="polite" variant="strong" color="text-white">
+            {t(checking ? 'gate.checking' : 'gate.aim')}
+          </Text>
+        </TextGrowth>
       </View>
       <View className="absolute right-3 top-3 rounded-full bg-ink">
         <RoundButton

@@ -15,11 +15,7 @@ export class Committer {
   constructor(private readonly file: string) {}
 
   async commit(writes: Statement<unknown>[]): Promise<void> {
-    this.thread ??= new Worker(script, {
-      workerData: this.file,
-      execArgv: [],
-      resourceLimits: { maxYoungGenerationSizeMb: 3 },
-    }).once('error', () => (this.thread = undefined));
+    this.thread ??= this.start();
     this.thread.postMessage(writes.map(({ name, sql, parameters }) => ({ name, sql, parameters })));
     const [failure] = (await once(this.thread, 'message').catch((cause: Error) => {
       throw new StoreUnavailable(`The commit thread stopped: ${cause.message}`, { cause });
@@ -30,5 +26,14 @@ export class Committer {
 
   async close(): Promise<void> {
     await this.thread?.terminate();
+  }
+
+  private start(): Worker {
+    // It makes little garbage, so a small nursery saves memory at no cost.
+    const resourceLimits = { maxYoungGenerationSizeMb: 3 };
+    const thread = new Worker(script, { workerData: this.file, execArgv: [], resourceLimits });
+    // Only a wait for its answer keeps the process alive.
+    thread.unref();
+    return thread.once('error', () => (this.thread = undefined));
   }
 }

@@ -73,6 +73,7 @@ export async function fileDeclaration(call: WriteCall, filing: NewFiling): Promi
     completedAt,
     filingKey,
   };
+  // First, because it reads, and a read after a write would need a transaction of its own.
   if (row.outcome === 'referred')
     await openFollowUp(call, { ...row, kind: 'declaration_referred', score: null });
   db.defer(insertRow('declarations', row));

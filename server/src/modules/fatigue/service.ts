@@ -62,6 +62,7 @@ export async function submitAssessment(
     completedAt,
     filingKey: call.idempotencyKey,
   };
+  // First, because it reads, and a read after a write would need a transaction of its own.
   const adminsTold = level === 'high' ? await openFollowUp(call, { ...row, kind: 'fatigue_high' }) : null;
   db.defer(insertRow('fatigueResults', row));
   db.defer(addToTally({ date, score, level, shard: randomInt(TALLY_SHARDS) }));

@@ -59,6 +59,22 @@ test('two servers admit a token once, sell each seat once, count code tries toge
   expect(await noticeAcross()).toEqual({ kind: 'fatigue_high', woken: true });
 });
 
+test('across two servers the daily limit holds, a referral wins its race, and no count is lost', async () => {
+  const { admin, workers, on } = await twoServers();
+  const replies = await atOnce(360, (n) =>
+    on(n, workers[Math.floor(n / 6)]).post('/fatigue', { answers: [n % 5, n % 3, 0, 0, 0] }),
+  );
+  const statuses = replies.map(({ status }) => status).sort();
+  expect(statuses).toEqual([...Array(180).fill(200), ...Array(180).fill(409)]);
+  const { countByScore } = (await on(0, admin).get('/admin/fatigue')).body;
+  expect(countByScore.reduce((sum, count) => sum + count)).toBe(180);
+
+  for (const [ill, worker] of workers.slice(0, 8).entries()) {
+    await atOnce(8, (n) => on(n, worker).post('/declarations', declaration({ fever: n === ill })));
+    expect((await on(0, worker).get('/declarations/today')).body.declaration.outcome).toBe('referred');
+  }
+});
+
 test('while the database is down calls get a 503, and both servers recover by themselves', async () => {
   const { cluster, admin, workers, on, noticeAcross } = await twoServers();
   const scan = (n: number) =>

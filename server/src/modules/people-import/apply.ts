@@ -25,20 +25,15 @@ function batchesOf({ additions, changes }: Plan): Batch[] {
   // An address that passes to someone else is freed first, since each must be unique at every step.
   const wanted = new Set([...additions, ...edits].map(({ email }) => email));
   const freed = changes
-    .filter(({ before, columns }) => columns.email !== before.email && wanted.has(before.email))
+    .filter(({ before, columns }) => columns.email && wanted.has(before.email))
     .map(({ before: { id, searchText } }) => ({ id, was: searchText, email: id }));
   const update = (batch: typeof edits): Statement<unknown> => updateRows('users', 'searchText', batch);
+  // One statement sets the same columns on all its rows.
+  const alike: Record<string, typeof edits> = {};
+  for (const edit of edits) (alike[Object.keys(edit).join()] ??= []).push(edit);
   return [
     ...inBatches(freed, update),
-    // One statement sets the same columns on all its rows.
-    ...inBatches(
-      edits.filter((edit) => 'isAdmin' in edit),
-      update,
-    ),
-    ...inBatches(
-      edits.filter((edit) => !('isAdmin' in edit)),
-      update,
-    ),
+    ...Object.values(alike).flatMap((rows) => inBatches(rows, update)),
     ...inBatches(additions, (batch) => insertRows('users', batch)),
   ];
 }

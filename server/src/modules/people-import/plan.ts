@@ -15,7 +15,7 @@ export type OnProgress = (step: 'Reading' | 'Checking' | 'Saving', share: number
 
 export interface Change {
   before: UserRow;
-  /** Only the columns that the file has, and the search text made from them. */
+  /** Only the columns that differ: setting one rewrites its indexes, and on SQLite the gate waits for that. */
   columns: Partial<UserRow>;
 }
 
@@ -56,19 +56,10 @@ async function peopleByKey(db: Db): Promise<Map<string, UserRow>> {
 }
 
 function changeTo(before: UserRow, person: FilePerson): Change | undefined {
-  const { isEmployee, isGuard, isAdmin, searchText, ...rest } = editableColumns({
-    ...toUser(before),
-    ...person,
-  });
-  const { roles, ...plain } = person;
-  const columns: Partial<UserRow> = {
-    ...plain,
-    employeeKey: rest.employeeKey,
-    searchText,
-    ...(roles && { isEmployee, isGuard, isAdmin }),
-  };
-  const differs = Object.entries(columns).some(([name, value]) => before[name as keyof UserRow] !== value);
-  return differs ? { before, columns } : undefined;
+  const differing = Object.entries(editableColumns({ ...toUser(before), ...person })).filter(
+    ([name, value]) => before[name as keyof UserRow] !== value,
+  );
+  return differing.length > 0 ? { before, columns: Object.fromEntries(differing) } : undefined;
 }
 
 async function planFor(db: Db, sheet: Sheet, now: number, onProgress?: OnProgress): Promise<Plan> {

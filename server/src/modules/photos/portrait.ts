@@ -13,9 +13,9 @@ export async function toPortrait(file: Buffer): Promise<Buffer> {
   sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
   try {
     return await sharp(file, { autoOrient: true, limitInputPixels: MOST_PIXELS, failOn: 'error' })
-      .resize(SIDE, SIDE)
+      .resize(SIDE, SIDE, { kernel: 'linear' })
       .flatten({ background: 'white' })
-      .jpeg({ quality: 78 })
+      .jpeg({ quality: 78, optimiseCoding: false })
       .toBuffer();
   } catch {
     throw new Refusal(400, 'not_a_photo', { params: { limit: MOST_PIXELS / 1e6 } });

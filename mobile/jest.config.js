@@ -2,8 +2,7 @@ const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.ts$'],
-  globalSetup: '<rootDir>/test/start-server.js',
-  globalTeardown: '<rootDir>/test/stop-server.js',
+  testEnvironment: '<rootDir>/test/environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/native-modules.tsx'],
   moduleNameMapper: {

@@ -34,6 +34,35 @@ test('check 6: 3, 3, 3, 3, 2 is High, an admin’s open app is told, and the wor
   await expect(button(admin.page, 'Notices')).toBeVisible();
 });
 
+test('opening a new notice, or a reminder, keeps the action being typed for another follow-up', async ({
+  site,
+}) => {
+  const { page } = await site.signedIn({ roles: ['admin'] });
+  const action = page.getByRole('textbox', { name: 'Action taken' });
+  async function openHighOf(fullName: string) {
+    await (await site.person({ fullName })).post('/fatigue', assessment(14));
+    await tap(page, `High fatigue result, ${fullName}`);
+  }
+  async function acknowledgeAndReturn() {
+    await tap(page, 'Acknowledge');
+    await expect(action).toHaveValue('');
+    await tap(page, 'Back');
+    await expect(action).toHaveValue('Driven home');
+  }
+  await openHighOf('Wendy Okafor');
+  await openHighOf('Tomas Berg');
+  await tap(page, 'Acknowledge');
+  await action.fill('Driven home');
+
+  await openHighOf('Ines Duarte');
+  await acknowledgeAndReturn();
+
+  // Wendy's is still open, beneath the one being typed in.
+  site.travelTo('2027-01-06T13:00:00Z');
+  await tap(page, /^High fatigue result, Wendy Okafor/);
+  await acknowledgeAndReturn();
+});
+
 test('answers outlast leaving and a reload, and the limit is told before the form', async ({ site }) => {
   const { page, post } = await site.signedIn();
   await post('/fatigue', assessment(1));

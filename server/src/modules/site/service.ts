@@ -2,17 +2,17 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { defaultSettings, type Settings } from '@workplace/domain/settings';
 import { randomBytes } from 'node:crypto';
-import { insertRow, query, unlessTaken } from '../../db/query';
+import { insertRow, prepared, query, unlessTaken } from '../../db/query';
 import type { Db, Store, Transaction } from '../../db/store';
 import { found } from '../../platform/errors';
 
 type Purpose = 'token' | 'seal' | 'address' | 'code';
 type Hmac = ReturnType<typeof hmac.create>;
 
+const storedSettings = prepared(() => query.selectFrom('site').select(['version', 'settings']));
+
 async function readSettings(db: Db): Promise<{ version: number; settings: Settings }> {
-  const { version, settings } = found(
-    await db.first(query.selectFrom('site').select(['version', 'settings'])),
-  );
+  const { version, settings } = found(await db.first(storedSettings({})));
   return { version, settings: { ...defaultSettings, ...(JSON.parse(settings) as Partial<Settings>) } };
 }
 

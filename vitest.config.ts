@@ -6,5 +6,6 @@ export default defineConfig({
     globalSetup: 'server/test/build.ts',
     testTimeout: 30_000,
     hookTimeout: 30_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

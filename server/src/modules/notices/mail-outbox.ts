@@ -99,7 +99,8 @@ export async function deliverMail(services: Services, log: FastifyBaseLogger): P
     const outcomes = await Promise.all(
       batch.map(async (mail) => ({ id: mail.id, dueAt: await send(services, log, mail) })),
     );
-    await store.write(async (db) => {
+    // Claimed rows have no race to lose, so this can share the commit of the calls under way.
+    await store.writeOptimistically(async (db) => {
       for (const { id, dueAt } of outcomes)
         db.defer(dueAt === null ? forgetMail({ id }) : updateRow('mailOutbox', id, { dueAt }));
     });

@@ -73,11 +73,13 @@ export function ListScreen<Item extends { id: string }>({
             </View>
           )}
           ListHeaderComponent={
-            <View className={`gap-3 px-gutter pt-gutter column ${children ? 'pb-3' : ''}`}>
+            <View className="gap-3 px-gutter pt-gutter column">
               {children}
               {caption !== undefined && <Caption>{caption}</Caption>}
               <ReadState read={read} />
               {data?.length === 0 && <Placeholder {...empty} />}
+              {/* Makes a gap above the rows only when something stands over them. */}
+              <View />
             </View>
           }
           ListFooterComponent={

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { assessment } from '../server/test/answers';
 import { expect, test } from './support/fixtures';
-import { answerFatigue, assess, button, heading, openTab, shown, tap } from './support/steps';
+import { answerFatigue, assess, button, heading, openTab, saved, shown, tap } from './support/steps';
 
 test('check 6: 3, 3, 3, 3, 2 is High, an admin’s open app is told, and the worker sees who took it up', async ({
   site,
@@ -73,7 +73,7 @@ test('answers outlast leaving and a reload, and the limit is told before the for
   await answerFatigue(page, [4, 2]);
   await shown(page, 'Question 3 of 5').waitFor();
   await tap(page, 'Back');
-  await page.waitForTimeout(500);
+  await saved(page);
   await page.reload();
   await tap(page, 'Start assessment');
   await tap(page, 'Previous question');

@@ -8,6 +8,7 @@ import {
   heading,
   openTab,
   photographCredential,
+  saved,
   shown,
   tap,
 } from './support/steps';
@@ -83,7 +84,7 @@ test('the phone remembers its checkpoint, and admins can filter, count and expor
   await post('/scan', { employeeNo: ben.employeeNo, checkpoint: 'Main gate' });
   await tap(page, 'Change checkpoint');
   await page.getByRole('radio', { name: 'Plant' }).click();
-  await page.waitForTimeout(500);
+  await saved(page);
   await page.reload();
   await enterNumber(page, ana.employeeNo);
   await tap(page, 'Entry');

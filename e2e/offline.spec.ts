@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { assessment, declaration } from '../server/test/answers';
 import { query } from '../server/src/db/query';
 import { expect, test, type Site } from './support/fixtures';
-import { assess, button, declare, heading, openTab, qrCode, shown, tap } from './support/steps';
+import { assess, button, declare, heading, openTab, qrCode, saved, shown, tap } from './support/steps';
 
 /** Signed in, with the offline codes and the app itself stored on the device. */
 async function preparedWorker(site: Site, on?: Page) {
@@ -105,7 +105,7 @@ test('on a slow link the stored code and the cached list show at once, then carr
   await post('/declarations', declaration());
   await tap(page, 'Activity');
   await shown(page, 'Cleared').waitFor();
-  await page.waitForTimeout(500);
+  await saved(page);
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     () => {},

@@ -12,6 +12,9 @@ export const qrCode = (page: Page) => page.getByRole('img', { name: 'Your QR cod
 
 export const pick = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
+/** Outwaits the app's delay before it saves, on the page's own timers, which keep their order on a slow machine. */
+export const saved = (page: Page) => page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
+
 export async function choose(page: Page, field: string, option: string) {
   await tap(page, new RegExp(`^${field}: `));
   await pick(page, option);
